@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
+
+// The server's virtual environment has thousands of files that Metro need not watch.
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [new RegExp(`^${escapeRegExp(serverDirectory)}`)] },
+});
