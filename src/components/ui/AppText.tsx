@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from '../../theme/ThemeContext';
+import type { ColorName } from '../../theme/themes';
+import {
+  fontFamilies,
+  textSizes,
+  type FontWeight,
+  type TextSize,
+} from '../../theme/typography';
+
+interface Props extends TextProps {
+  size?: TextSize;
+  weight?: FontWeight;
+  color?: ColorName;
+}
+
+export function AppText({
+  size = 'body',
+  weight = 'regular',
+  color = 'foreground',
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        textSizes[size],
+        { color: colors[color], fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+}
