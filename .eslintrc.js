@@ -41,6 +41,8 @@ module.exports = {
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     curly: 'error',
+    // Android describes a text field with bit flags.
+    'no-bitwise': 'off',
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
