@@ -1,0 +1,3 @@
+/** The outcome of a user's action. `message` is text for the user. */
+export type Result<Value = void> =
+  { ok: true; value: Value } | { ok: false; message: string };
