@@ -1,0 +1,30 @@
+import logging
+
+from apiflask import APIBlueprint, EmptySchema
+from kombu.exceptions import OperationalError as BrokerError
+
+from replydeck.accounts.service import deactivate_user
+from replydeck.accounts.tasks import erase_user
+from replydeck.auth.sessions import get_current_user, token_auth
+from replydeck.clock import get_current_time
+
+logger = logging.getLogger(__name__)
+
+blueprint = APIBlueprint("accounts", __name__)
+
+
+@blueprint.post("/me/deletion")
+@blueprint.auth_required(token_auth)
+@blueprint.output(EmptySchema, status_code=204, description="The request is recorded.")
+def request_deletion() -> str:
+    """Sign the user out everywhere, block sign-in, and erase their personal data."""
+    user = get_current_user()
+    user_id = user.id
+    user.deletion_requested_at = get_current_time()
+    deactivate_user(user)
+    try:
+        erase_user.delay(user_id)
+    except BrokerError:
+        # The request is committed, so `erase_pending_users` completes it later.
+        logger.warning("erasure_not_queued")
+    return ""

@@ -1,0 +1,83 @@
+"""Provisioning. Functions that take `commit` can be combined into one transaction."""
+
+import unicodedata
+
+from email_validator import EmailNotValidError, validate_email
+from sqlalchemy import select
+
+from replydeck.accounts.models import Company, Role, User
+from replydeck.auth.sessions import delete_credentials
+from replydeck.extensions import db
+from replydeck.sync.events import notify_room
+
+
+class AccountError(ValueError):
+    """Invalid provisioning input. The message is meant for the administrator."""
+
+
+def normalize_email(email: str) -> str:
+    return unicodedata.normalize("NFC", email).strip().lower()
+
+
+def find_user_by_email(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == normalize_email(email)))
+
+
+def create_company(name: str) -> Company:
+    if not name.strip():
+        raise AccountError("The company name is empty.")
+    company = Company(name=name.strip())
+    db.session.add(company)
+    db.session.commit()
+    return company
+
+
+def create_user(
+    company: Company,
+    email: str,
+    display_name: str,
+    role: Role = Role.MEMBER,
+    *,
+    commit: bool = True,
+) -> User:
+    email = normalize_email(email)
+    try:
+        # Flask-Mail cannot deliver to a non-ASCII local part.
+        validate_email(email, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError as error:
+        raise AccountError(f"Invalid email {email!r}: {error}") from error
+    if find_user_by_email(email):
+        raise AccountError(f"A user with the email {email!r} already exists.")
+    user = User(company=company, email=email, display_name=display_name.strip(), role=role)
+    db.session.add(user)
+    if commit:
+        db.session.commit()
+    return user
+
+
+def set_role(user: User, role: Role) -> None:
+    user.role = role
+    _commit_and_notify(user)
+
+
+def deactivate_user(user: User) -> None:
+    user.active = False
+    revoke_sessions(user)
+
+
+def reactivate_user(user: User) -> None:
+    if user.deletion_requested_at:
+        raise AccountError(f"The user {user.email!r} has requested deletion.")
+    user.active = True
+    db.session.commit()
+
+
+def revoke_sessions(user: User) -> None:
+    delete_credentials(user.id)
+    _commit_and_notify(user)
+
+
+def _commit_and_notify(user: User) -> None:
+    user_id = user.id
+    db.session.commit()
+    notify_room(user_id)

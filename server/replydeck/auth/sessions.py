@@ -1,0 +1,98 @@
+"""Sessions: a signed JWT that names a user and a revocable row."""
+
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from apiflask import HTTPTokenAuth
+from sqlalchemy import ColumnElement, delete, select, true
+
+from replydeck.accounts.models import User
+from replydeck.auth.models import SignInToken, UserSession
+from replydeck.clock import get_current_time
+from replydeck.errors import ApiError
+from replydeck.extensions import db
+from replydeck.settings import get_settings
+
+SESSION_LIFETIME = timedelta(days=30)
+_JWT_ALGORITHM = "HS256"
+
+token_auth = HTTPTokenAuth()
+
+
+def create_session(user_id: UUID) -> tuple[str, datetime]:
+    """Commit a new session, and return its JWT and expiry time."""
+    session_id = uuid4()
+    expires_at = get_current_time() + SESSION_LIFETIME
+    db.session.add(UserSession(id=session_id, user_id=user_id, expires_at=expires_at))
+    db.session.commit()
+    claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
+    secret_key = get_settings().secret_key.get_secret_value()
+    return jwt.encode(claims, secret_key, _JWT_ALGORITHM), expires_at
+
+
+def _create_unauthorized_error() -> ApiError:
+    message = "The session token is missing, invalid, expired or revoked."
+    return ApiError(401, "unauthorized", message, headers={"WWW-Authenticate": "Bearer"})
+
+
+def _decode_token(token: str) -> tuple[UUID, UUID]:
+    """Return the user id and session id. Expiry is checked later, against the session row."""
+    secret_key = get_settings().secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [_JWT_ALGORITHM], options={"verify_exp": False})
+        return UUID(claims["sub"]), UUID(claims["sid"])
+    except (jwt.InvalidTokenError, KeyError, ValueError) as error:
+        raise _create_unauthorized_error() from error
+
+
+def require_access(user: User | None) -> User:
+    if user is None or not user.has_access:
+        raise ApiError(403, "account_inactive", "The account is deactivated or deleted.")
+    return user
+
+
+def authenticate_session(token: str) -> User:
+    """Return the user of a session JWT.
+
+    The user is checked before the session, so that the device of a deactivated user receives 403
+    and wipes its cache even if the session has expired or was revoked.
+    """
+    user_id, session_id = _decode_token(token)
+    is_session_valid = (
+        select(UserSession.id)
+        .where(UserSession.id == session_id, UserSession.user_id == user_id)
+        .where(UserSession.expires_at > get_current_time())
+        .exists()
+    )
+    row = db.session.execute(select(User, is_session_valid).where(User.id == user_id)).first()
+    user = require_access(row[0] if row else None)
+    if not (row and row[1]):
+        raise _create_unauthorized_error()
+    return user
+
+
+token_auth.verify_token(authenticate_session)
+
+
+def get_current_user() -> User:
+    """Return the user of a view that has `@blueprint.auth_required(token_auth)`."""
+    user = token_auth.current_user
+    assert isinstance(user, User)
+    return user
+
+
+def revoke_session(token: str) -> None:
+    _, session_id = _decode_token(token)
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    db.session.commit()
+
+
+def delete_credentials(user_id: UUID | None) -> None:
+    """Delete the sessions and unused sign-in links of `user_id`, or of all users for None.
+
+    The caller commits.
+    """
+    for model in (UserSession, SignInToken):
+        condition: ColumnElement[bool] = true() if user_id is None else model.user_id == user_id
+        db.session.execute(delete(model).where(condition))

@@ -1,0 +1,36 @@
+from apiflask import APIBlueprint
+from flask import request
+
+from replydeck.auth.sessions import get_current_user, token_auth
+from replydeck.sync.pull import pull_changes
+from replydeck.sync.push import push_changes
+from replydeck.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
+
+# Holds the maximum number of changes with the longest bodies, at 6 bytes for each character.
+MAX_PUSH_BYTES = 16 * 1024 * 1024
+
+blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+
+
+@blueprint.before_request
+def raise_body_limit() -> None:
+    request.max_content_length = MAX_PUSH_BYTES
+
+
+@blueprint.get("")
+@blueprint.auth_required(token_auth)
+@blueprint.input(PullQuery, location="query")
+@blueprint.output(PullResponse)
+def pull(query_data: PullQuery) -> PullResponse:
+    """Return one page of the records that changed after `since`, including tombstones."""
+    return pull_changes(get_current_user(), query_data.since)
+
+
+@blueprint.post("")
+@blueprint.auth_required(token_auth)
+@blueprint.input(PushRequest)
+@blueprint.output(PushResponse)
+@blueprint.doc(responses={403: "`account_inactive`, or `forbidden` with a PushResponse as details"})
+def push(json_data: PushRequest) -> PushResponse:
+    """Apply a device's queued changes in order."""
+    return push_changes(get_current_user(), json_data.changes)

@@ -1,0 +1,35 @@
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from gevent import monkey
+from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from replydeck.auth.sessions import authenticate_session
+from replydeck.errors import ApiError
+from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
+
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
+
+def _handle_connect(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        user = authenticate_session(token if isinstance(token, str) else "")
+    except ApiError as error:
+        raise SocketRefusedError(error.code) from error
+    join_room(str(user.company_id))
+    join_room(str(user.id))
+
+
+def init_sockets(app: Flask, redis_url: str | None) -> None:
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
+        app,
+        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
+        client_manager=redis_url and RedisManager(redis_url, redis_options=REDIS_TIMEOUT_OPTIONS),
+        transports=["websocket"],
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # A socket authenticates with a token, never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        manage_session=False,
+    )
+    socketio.on_event("connect", _handle_connect)

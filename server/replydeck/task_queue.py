@@ -1,0 +1,53 @@
+"""Celery configuration. Tasks take ids as arguments and are safe to run twice."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
+from replydeck.settings import Settings
+
+CLEANUP_INTERVAL = timedelta(hours=1)
+
+
+def init_task_queue(app: Flask, settings: Settings) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url or "memory://",
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            **REDIS_TIMEOUT_OPTIONS,
+            "socket_timeout": 3,  # Longer than the worker's one-second blocking poll.
+            "visibility_timeout": settings.task_recovery_seconds,
+        },
+        task_always_eager=settings.redis_url is None,
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        worker_prefetch_multiplier=1,
+        worker_cancel_long_running_tasks_on_connection_loss=False,
+        beat_schedule={
+            "erase-pending-users": {
+                "task": "replydeck.accounts.tasks.erase_pending_users",
+                "schedule": settings.task_recovery_seconds,
+            },
+            "delete-expired-credentials": {
+                "task": "replydeck.auth.tasks.delete_expired_credentials",
+                "schedule": CLEANUP_INTERVAL,
+            },
+            "delete-expired-receipts": {
+                "task": "replydeck.sync.tasks.delete_expired_receipts",
+                "schedule": CLEANUP_INTERVAL,
+            },
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery

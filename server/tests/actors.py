@@ -1,0 +1,85 @@
+"""Signed-in test users, and builders for the changes that they push."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from flask.testing import FlaskClient
+
+
+@dataclass
+class Actor:
+    """A user with a session. `client` sends the session token with every request."""
+
+    id: UUID
+    company_id: UUID
+    email: str
+    token: str
+    client: FlaskClient
+
+    def push(self, *changes):
+        """Push `changes`, require status 200, and return the results."""
+        response = self.client.post("/sync", json={"changes": changes})
+        assert response.status_code == 200, response.json
+        return response.json["results"]
+
+    def push_one(self, change):
+        return self.push(change)[0]
+
+    def pull(self, since=None):
+        response = self.client.get("/sync", query_string={"since": since} if since else {})
+        assert response.status_code == 200, response.json
+        return response.json
+
+    def create_template(self, **fields):
+        return self.push_one(build_template_upsert(**fields))["template"]
+
+    def create_category(self, **fields):
+        return self.push_one(build_category_upsert(**fields))["category"]
+
+    def list_templates(self):
+        return [template for template in self.pull()["templates"] if not template["deleted"]]
+
+
+def format_time(minutes_ago=0):
+    time = datetime.now(UTC) - timedelta(minutes=minutes_ago)
+    return time.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def build_change(kind, base=None, **fields):
+    """Return a change in wire format. `base` is the record that it is made on, if any."""
+    return {
+        "id": str(uuid4()),
+        **fields.pop("defaults", {}),
+        **(base or {}),
+        "changeId": str(uuid4()),
+        "kind": kind,
+        "baseUpdatedAt": base["updatedAt"] if base else None,
+        "updatedAt": format_time(),
+        **fields,
+    }
+
+
+def build_template_upsert(base=None, **fields):
+    defaults = {
+        "scope": "personal",
+        "categoryId": None,
+        "title": "Delay notice",
+        "body": "Your order is delayed.",
+        "source": "manual",
+    }
+    return build_change("template.upsert", base, defaults=defaults, **fields)
+
+
+def build_category_upsert(base=None, **fields):
+    defaults = {"scope": "personal", "parentId": None, "name": "Shipping", "sortIndex": 0}
+    return build_change("category.upsert", base, defaults=defaults, **fields)
+
+
+def build_favorite_set(template, **fields):
+    return build_change("favorite.set", id=template["id"], defaults={"deleted": False}, **fields)
+
+
+def build_preferences_set(base=None, **fields):
+    defaults = {"tone": "formal", "outputLanguage": "fr", "emojiRange": "none"}
+    return build_change("preferences.set", base, defaults=defaults, **fields)
