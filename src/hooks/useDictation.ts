@@ -1,0 +1,43 @@
+import { useEffect, useMemo } from 'react';
+import {
+  dictationDiscarded,
+  microphoneNeeded,
+  recordingRequested,
+  recordingStopped,
+  transcriptionRetried,
+  type DictationState,
+} from '../store/ai/dictationSlice';
+import { useAppDispatch, useAppSelector } from './storeHooks';
+
+export interface Dictation extends DictationState {
+  startRecording: () => void;
+  /** Stops the recording and sends it to be transcribed. */
+  stopRecording: () => void;
+  retryTranscription: () => void;
+  /** Ends any step, deletes the recording and clears the transcript. */
+  discard: () => void;
+}
+
+/** Mounting obtains the microphone permission; unmounting discards everything. */
+export function useDictation(): Dictation {
+  const dispatch = useAppDispatch();
+  const state = useAppSelector(root => root.ai.dictation);
+  const actions = useMemo(
+    () => ({
+      startRecording: () => dispatch(recordingRequested()),
+      stopRecording: () => dispatch(recordingStopped()),
+      retryTranscription: () => dispatch(transcriptionRetried()),
+      discard: () => dispatch(dictationDiscarded()),
+    }),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    dispatch(microphoneNeeded());
+    return () => {
+      dispatch(dictationDiscarded());
+    };
+  }, [dispatch]);
+
+  return { ...state, ...actions };
+}

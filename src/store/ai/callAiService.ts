@@ -1,0 +1,52 @@
+import type { AxiosInstance } from 'axios';
+import { call, select, type SagaGenerator } from 'typed-redux-saga';
+import { ApiError } from '../../services/api/ApiError';
+import { selectIsOnline } from '../device/deviceSlice';
+import { callAuthenticated } from '../session/callAuthenticated';
+
+export interface AiFailure {
+  message: string;
+  /** False when sending the same input again cannot succeed. */
+  canRetry: boolean;
+}
+
+class OfflineError extends Error {}
+
+/** Cancelling the calling saga aborts the request. */
+export function* callAiService<Value>(
+  sendRequest: (http: AxiosInstance, signal: AbortSignal) => Promise<Value>,
+): SagaGenerator<Value> {
+  if (!(yield* select(selectIsOnline))) {
+    throw new OfflineError('The device has no network connection.');
+  }
+  const controller = new AbortController();
+  try {
+    return yield* call(function* () {
+      return yield* callAuthenticated(http =>
+        sendRequest(http, controller.signal),
+      );
+    });
+  } finally {
+    controller.abort();
+  }
+}
+
+export function describeAiError(error: unknown): AiFailure {
+  const apiError = error instanceof ApiError ? error : null;
+  if (error instanceof OfflineError || apiError?.kind === 'network') {
+    return { message: 'Needs connection', canRetry: true };
+  }
+  if (apiError?.status === 422) {
+    return { message: 'Request not allowed', canRetry: false };
+  }
+  if (apiError?.status === 429) {
+    return { message: 'Too many requests. Wait a moment.', canRetry: true };
+  }
+  if (apiError?.code === 'ai_not_configured') {
+    return {
+      message: "AI isn't set up for your company. Ask your administrator.",
+      canRetry: false,
+    };
+  }
+  return { message: "Couldn't generate, try again", canRetry: true };
+}
