@@ -1,0 +1,36 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Template } from '../../domain/records';
+import { useLibraryActions } from '../../hooks/useLibraryActions';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  template: Template;
+}
+
+export function FavoriteButton({ template }: Props): ReactNode {
+  const { setFavorite } = useLibraryActions();
+  const { id, title, isFavorite } = template;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Favorite: ${title}`}
+      aria-checked={isFavorite}
+      onPress={() => setFavorite(id, !isFavorite)}
+      style={styles.button}
+    >
+      <Icon
+        icon={Star}
+        size="lg"
+        color={isFavorite ? 'warning' : 'foregroundMuted'}
+        isFilled={isFavorite}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});
