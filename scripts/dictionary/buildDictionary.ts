@@ -1,0 +1,93 @@
+import chunk from 'lodash/chunk';
+import sum from 'lodash/sum';
+import {
+  encodeWords,
+  type DictionaryData,
+  type WordEntry,
+} from '../../src/keyboard/autocorrect/dictionaryFormat';
+import { buildBigramLines } from './buildBigramLines';
+import {
+  readRows,
+  requireModule,
+  type DictionarySources,
+} from './readLanguages';
+
+/** The app decodes one block per task. */
+const WORDS_PER_BLOCK = 500;
+const WORD = /^\p{Ll}[\p{Ll}']*$/u;
+/** `cuss` rates a word 0 when it is unlikely to be profane, and 1 or 2 otherwise. */
+const MIN_PROFANITY_RATING = 1;
+
+function readWordCounts(sources: DictionarySources): Map<string, number> {
+  const corpusCounts = new Map(
+    readRows(requireModule.resolve(sources.wordCountFile)).map(
+      ([word = '', count]) => [word, Number(count)],
+    ),
+  );
+  const counts = new Map(
+    [...corpusCounts].filter(([, count]) => count >= sources.minCount),
+  );
+  for (const { files, count } of sources.spellingLists) {
+    for (const word of files.flatMap((file): string[] => requireModule(file))) {
+      if (WORD.test(word) && !counts.has(word)) {
+        counts.set(word, corpusCounts.get(word) ?? count);
+      }
+    }
+  }
+  sources.excludedWords.forEach(word => counts.delete(word));
+  return counts;
+}
+
+function findOffensiveWords(
+  sources: DictionarySources,
+  counts: Map<string, number>,
+): string[] {
+  const ratings: Record<string, number> = requireModule(
+    sources.profanityModule,
+  ).cuss;
+  const profanities = Object.keys(ratings).filter(
+    word => ratings[word]! >= MIN_PROFANITY_RATING && counts.has(word),
+  );
+  return [...new Set([...profanities, ...sources.offensiveWords])]
+    .filter(word => !sources.inoffensiveWords.includes(word))
+    .sort();
+}
+
+function countPrefixes(words: string[]): number {
+  return new Set(
+    words.flatMap(word =>
+      word.split('').map((_, index) => word.slice(0, index + 1)),
+    ),
+  ).size;
+}
+
+export function buildDictionary(
+  sources: DictionarySources,
+  foreignWords: string[],
+): DictionaryData {
+  const counts = readWordCounts(sources);
+  const offensiveWords = findOffensiveWords(sources, counts);
+  offensiveWords.forEach(word => counts.delete(word));
+
+  const totalCount = sum([...counts.values()]);
+  const costs = new Map(
+    [...counts].map(([word, count]) => [word, Math.log(totalCount / count)]),
+  );
+  sources.frequencies.forEach((perMillion, word) =>
+    costs.set(word.toLowerCase(), Math.log(1_000_000 / perMillion)),
+  );
+  const words = [...costs.keys()].sort();
+  const entries = words.map((word): WordEntry => [word, costs.get(word)!]);
+
+  return {
+    wordBlocks: chunk(entries, WORDS_PER_BLOCK).map(encodeWords),
+    prefixCount: countPrefixes(words),
+    bigramLines: buildBigramLines(sources, counts),
+    capitalizedWords: [...sources.frequencies.keys()].filter(
+      word => word !== word.toLowerCase(),
+    ),
+    suffixes: sources.suffixes,
+    offensiveWords,
+    foreignWords: [...new Set(foreignWords)].sort(),
+  };
+}

@@ -1,0 +1,79 @@
+export const NO_NODE = 0;
+export const ROOT_NODE = 1;
+
+/**
+ * A trie in parallel typed arrays, indexed by node. An object per node would
+ * take several times the heap.
+ */
+export class WordTrie {
+  readonly charCodes: Uint16Array;
+  readonly firstChildren: Uint32Array;
+  readonly nextSiblings: Uint32Array;
+  /** The cost of the word that ends at a node, or Infinity. */
+  readonly wordCosts: Float32Array;
+  /** The lowest cost of the words at or below a node. */
+  readonly subtreeCosts: Float32Array;
+  private readonly parents: Uint32Array;
+  private lastNode = ROOT_NODE;
+
+  /** `prefixCount` is at least the number of distinct non-empty prefixes of the words. */
+  constructor(prefixCount: number) {
+    const length = ROOT_NODE + 1 + prefixCount;
+    this.parents = new Uint32Array(length);
+    this.charCodes = new Uint16Array(length);
+    this.firstChildren = new Uint32Array(length);
+    this.nextSiblings = new Uint32Array(length);
+    this.wordCosts = new Float32Array(length).fill(Infinity);
+    this.subtreeCosts = new Float32Array(length).fill(Infinity);
+    this.subtreeCosts[ROOT_NODE] = 0;
+  }
+
+  addWord(word: string, cost: number): void {
+    let node = ROOT_NODE;
+    for (let index = 0; index < word.length; index++) {
+      const charCode = word.charCodeAt(index);
+      node = this.findChild(node, charCode) || this.addChild(node, charCode);
+      if (cost < this.subtreeCosts[node]!) {
+        this.subtreeCosts[node] = cost;
+      }
+    }
+    this.wordCosts[node] = cost;
+  }
+
+  /** Returns Infinity for a word that is not in the trie. */
+  getWordCost(word: string): number {
+    let node = ROOT_NODE;
+    for (let index = 0; index < word.length; index++) {
+      node = this.findChild(node, word.charCodeAt(index));
+      if (node === NO_NODE) {
+        return Infinity;
+      }
+    }
+    return this.wordCosts[node]!;
+  }
+
+  getWord(lastNode: number): string {
+    let word = '';
+    for (let node = lastNode; node !== ROOT_NODE; node = this.parents[node]!) {
+      word = String.fromCharCode(this.charCodes[node]!) + word;
+    }
+    return word;
+  }
+
+  findChild(node: number, charCode: number): number {
+    let child = this.firstChildren[node]!;
+    while (child !== NO_NODE && this.charCodes[child] !== charCode) {
+      child = this.nextSiblings[child]!;
+    }
+    return child;
+  }
+
+  private addChild(node: number, charCode: number): number {
+    const child = ++this.lastNode;
+    this.parents[child] = node;
+    this.charCodes[child] = charCode;
+    this.nextSiblings[child] = this.firstChildren[node]!;
+    this.firstChildren[node] = child;
+    return child;
+  }
+}

@@ -1,0 +1,64 @@
+export interface WordContext {
+  typedWord: string;
+  /** The normalized word before it, if only spaces separate the two. */
+  previousWord: string | null;
+  /** The normalized words before it, oldest first. */
+  recentWords: string[];
+  isSentenceStart: boolean;
+}
+
+const CONTEXT_LENGTH = 96;
+const MAX_WORD_LENGTH = 24;
+
+/**
+ * A whole token that is a word: letters, with apostrophes inside, after any
+ * opening brackets or quotes. `2nd`, `jo@acme`, `www.acme`, `/delay`, `#tag`,
+ * `{{name` and `AB-cd` are not.
+ */
+const WORD_TOKEN = /^[("'“‘«¿¡[]*(\p{L}[\p{L}'’]*)$/u;
+const CLOSING_PUNCTUATION = /[.,!?;:)"”»\]]+$/;
+const SENTENCE_END = /(?:^|[.!?]["”)]*\s|\n)\s*$/;
+/** The period of a title does not end a sentence, and a name follows it. */
+const TITLE_END = /(?:^|\s)(?:mr|mrs|ms|mx|dr|prof|st)\.\s+$/i;
+
+/** Returns the form in which the dictionary holds `word`. */
+export function normalizeWord(word: string): string {
+  return word.toLowerCase().replaceAll('’', "'");
+}
+
+function parseWord(token: string): string | undefined {
+  return WORD_TOKEN.exec(token)?.[1];
+}
+
+function parseRecentWords(tokens: string[]): string[] {
+  return tokens.flatMap(token => {
+    const word = parseWord(token.replace(CLOSING_PUNCTUATION, ''));
+    return word ? [normalizeWord(word)] : [];
+  });
+}
+
+/** Returns null unless `textBeforeCursor` ends in a plain word. */
+export function parseWordContext(textBeforeCursor: string): WordContext | null {
+  const text = textBeforeCursor.slice(-CONTEXT_LENGTH);
+  const tokens = text.split(/\s+/);
+  const token = tokens.pop() ?? '';
+  const typedWord = parseWord(token);
+  if (!typedWord || typedWord.length > MAX_WORD_LENGTH) {
+    return null;
+  }
+  if (text.length < textBeforeCursor.length) {
+    // The first token may be cut off.
+    tokens.shift();
+  }
+  const precedingText = text.slice(0, -token.length);
+  const isSentenceStart =
+    SENTENCE_END.test(precedingText) && !TITLE_END.test(precedingText);
+  const previousWord = parseWord(tokens.at(-1) ?? '');
+  return {
+    typedWord,
+    previousWord:
+      previousWord && !isSentenceStart ? normalizeWord(previousWord) : null,
+    recentWords: parseRecentWords(tokens),
+    isSentenceStart,
+  };
+}

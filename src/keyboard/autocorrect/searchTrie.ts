@@ -1,0 +1,108 @@
+import type { MatchCollector } from './MatchCollector';
+import { MAX_SUBSTITUTION_COST, type LetterCosts } from './touchModel';
+import { NO_NODE, ROOT_NODE, type WordTrie } from './WordTrie';
+
+const APOSTROPHE = "'".charCodeAt(0);
+
+const MISSING_APOSTROPHE_COST = 2;
+const MISSING_DOUBLE_LETTER_COST = 5;
+const MISSING_LETTER_COST = 6;
+const EXTRA_LETTER_COST = 8.5;
+/** For an extra touch on or near the key of the letter before or after it. */
+const EXTRA_NEARBY_LETTER_COST = 6;
+const SWAPPED_LETTERS_COST = 6;
+const COMPLETION_COST = 2;
+const MAX_TYPING_COST = 13;
+
+/**
+ * Adds to `matches` the words that `typedWord` may stand for, each with its own
+ * cost plus that of the typing errors. A depth-first branch-and-bound search.
+ * It runs on every key without a JIT, so the loops avoid calls and allocation.
+ */
+export function searchTrie(
+  trie: WordTrie,
+  typedWord: string,
+  letterCosts: readonly LetterCosts[],
+  matches: MatchCollector,
+): void {
+  const { charCodes, firstChildren, nextSiblings, subtreeCosts, wordCosts } =
+    trie;
+  const typedCodes = letterCosts.map((_, index) => typedWord.charCodeAt(index));
+  const extraLetterCosts = letterCosts.map((costs, index) =>
+    (typedCodes[index - 1] ?? 0) in costs ||
+    (typedCodes[index + 1] ?? 0) in costs
+      ? EXTRA_NEARBY_LETTER_COST
+      : EXTRA_LETTER_COST,
+  );
+
+  function visitCompletions(node: number, cost: number): void {
+    let child = firstChildren[node]!;
+    for (; child !== NO_NODE; child = nextSiblings[child]!) {
+      if (cost + subtreeCosts[child]! < matches.maxCompletionCost) {
+        if (cost + wordCosts[child]! < matches.maxCompletionCost) {
+          matches.addCompletion(trie.getWord(child), cost + wordCosts[child]!);
+        }
+        visitCompletions(child, cost);
+      }
+    }
+  }
+
+  /** The letters down to `node` account for the typed letters before `index`, at `cost`. */
+  function visitNode(node: number, index: number, cost: number): void {
+    if (
+      node === NO_NODE ||
+      cost > MAX_TYPING_COST ||
+      cost + subtreeCosts[node]! > matches.maxCost
+    ) {
+      return;
+    }
+    const costs = letterCosts[index];
+    const typedCode = typedCodes[index]!;
+
+    // The typed letter goes first, because it lowers `matches.maxCost` soonest.
+    if (costs) {
+      visitNode(trie.findChild(node, typedCode), index + 1, cost);
+    } else {
+      if (cost + wordCosts[node]! <= matches.maxCost) {
+        matches.addWholeWord(trie.getWord(node), cost + wordCosts[node]!);
+      }
+      visitCompletions(node, cost + COMPLETION_COST);
+    }
+
+    const nextCosts = letterCosts[index + 1];
+    const typingBudget = MAX_TYPING_COST - cost;
+    let child = firstChildren[node]!;
+    for (; child !== NO_NODE; child = nextSiblings[child]!) {
+      let budget = matches.maxCost - cost - subtreeCosts[child]!;
+      if (budget < 0) {
+        continue;
+      }
+      budget = budget < typingBudget ? budget : typingBudget;
+      const code = charCodes[child]!;
+
+      if (costs && code !== typedCode) {
+        const substitutionCost = costs[code] ?? MAX_SUBSTITUTION_COST;
+        if (substitutionCost <= budget) {
+          visitNode(child, index + 1, cost + substitutionCost);
+        }
+      }
+      if (code === APOSTROPHE) {
+        visitNode(child, index, cost + MISSING_APOSTROPHE_COST);
+      } else if (code === charCodes[node]) {
+        visitNode(child, index, cost + MISSING_DOUBLE_LETTER_COST);
+      } else if (MISSING_LETTER_COST <= budget) {
+        visitNode(child, index, cost + MISSING_LETTER_COST);
+      }
+      if (SWAPPED_LETTERS_COST <= budget && nextCosts?.[code] !== undefined) {
+        const swapCost = SWAPPED_LETTERS_COST + nextCosts[code];
+        visitNode(trie.findChild(child, typedCode), index + 2, cost + swapCost);
+      }
+    }
+
+    if (costs) {
+      visitNode(node, index + 1, cost + extraLetterCosts[index]!);
+    }
+  }
+
+  visitNode(ROOT_NODE, 0, 0);
+}

@@ -1,0 +1,45 @@
+import type { LetterKey, TouchPoint } from './types';
+
+/** Standard deviations of a tap around the center of its key, as shares of the key's size. */
+const HORIZONTAL_DEVIATION = 0.29;
+const VERTICAL_DEVIATION = 0.23;
+
+/** A letter from a distant key is a spelling mistake, whatever the distance. */
+export const MAX_SUBSTITUTION_COST = 10;
+
+/** Costs by char code. A letter without an entry costs `MAX_SUBSTITUTION_COST`. */
+export type LetterCosts = Readonly<Record<number, number | undefined>>;
+
+function getTouchCost(touch: TouchPoint, key: LetterKey): number {
+  const x = ((touch.x - key.x) / key.width - 0.5) / HORIZONTAL_DEVIATION;
+  const y = ((touch.y - key.y) / key.height - 0.5) / VERTICAL_DEVIATION;
+  return (x * x + y * y) / 2;
+}
+
+/**
+ * Returns the cost that each nearby letter was meant, relative to `letter`.
+ * Without `touch`, the center of the letter's key stands in for it.
+ */
+export function getLetterCosts(
+  letter: string,
+  touch: TouchPoint | null,
+  letterKeys: readonly LetterKey[],
+): LetterCosts {
+  const costs: Record<number, number> = {};
+  const typedKey = letterKeys.find(key => key.letter === letter);
+  if (typedKey) {
+    const point = touch ?? {
+      x: typedKey.x + typedKey.width / 2,
+      y: typedKey.y + typedKey.height / 2,
+    };
+    const typedCost = getTouchCost(point, typedKey);
+    letterKeys.forEach(key => {
+      const cost = getTouchCost(point, key) - typedCost;
+      if (cost < MAX_SUBSTITUTION_COST) {
+        costs[key.letter.charCodeAt(0)] = Math.max(cost, 0);
+      }
+    });
+  }
+  costs[letter.charCodeAt(0)] = 0;
+  return costs;
+}
