@@ -1,0 +1,27 @@
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import { createAppStore } from '../../src/store/createAppStore';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { createBrowserServices } from './createBrowserServices';
+import { PreviewPage } from './PreviewPage';
+import './preview.css';
+
+declare global {
+  interface Window {
+    /** Lets end-to-end tests act as the phone's system. */
+    services: FakeServices;
+  }
+}
+
+// BottomSheetTextInput calls this, and react-native-web has only its former name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
+
+const services = createBrowserServices();
+const store = createAppStore(services);
+window.services = services;
+
+createRoot(document.getElementById('root')!).render(
+  <PreviewPage services={services} store={store} />,
+);
