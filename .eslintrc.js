@@ -58,6 +58,11 @@ module.exports = {
       },
     },
     {
+      files: ['*.tsx'],
+      // It has no exemption for `const Name = memo(function Name() {})`.
+      rules: { '@typescript-eslint/no-shadow': 'off' },
+    },
+    {
       files: ['App.tsx', 'src/**'],
       rules: {
         'no-console': 'error',

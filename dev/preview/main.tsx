@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { createAppStore } from '../../src/store/createAppStore';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateBackButton } from './emulateBackButton';
 import { PreviewPage } from './PreviewPage';
 import './preview.css';
 
@@ -13,10 +13,7 @@ declare global {
   }
 }
 
-// BottomSheetTextInput calls this, and react-native-web has only its former name.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-});
+emulateBackButton();
 
 const services = createBrowserServices();
 const store = createAppStore(services);
