@@ -8,11 +8,16 @@ from sqlalchemy import make_url
 
 from replydeck.accounts.routes import blueprint as accounts_blueprint
 from replydeck.ai.provider import AiProvider
+from replydeck.ai.routes import blueprint as ai_blueprint
+from replydeck.auth.landing import blueprint as landing_blueprint
 from replydeck.auth.routes import blueprint as auth_blueprint
 from replydeck.errors import ERROR_SCHEMA, register_error_handlers
 from replydeck.extensions import REDIS_TIMEOUT_OPTIONS, db, limiter
+from replydeck.health import blueprint as health_blueprint
 from replydeck.mail import Mailer
+from replydeck.middleware import init_middleware
 from replydeck.settings import Settings
+from replydeck.sync.commands import sync_commands
 from replydeck.sync.routes import blueprint as sync_blueprint
 from replydeck.sync.sockets import init_sockets
 from replydeck.task_queue import init_task_queue
@@ -35,7 +40,12 @@ def _build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_timeout": 10,
-            "connect_args": {"connect_timeout": 5},
+            "connect_args": {
+                "connect_timeout": 5,
+                "tcp_user_timeout": 30_000,
+                # A stalled writer must neither keep its company's lock nor make others wait for it.
+                "options": "-c lock_timeout=10s -c idle_in_transaction_session_timeout=60s",
+            },
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url or "memory://",
         "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUT_OPTIONS,
@@ -61,6 +71,7 @@ def create_app(settings: Settings, ai_provider: AiProvider | None, mailer: Maile
     app.config.update(_build_flask_config(settings))
     app.extensions.update(settings=settings, ai_provider=ai_provider, mailer=mailer)
 
+    init_middleware(app, settings.trusted_proxy_count)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
@@ -69,6 +80,14 @@ def create_app(settings: Settings, ai_provider: AiProvider | None, mailer: Maile
     init_sockets(app, settings.redis_url)
     register_error_handlers(app)
 
-    for blueprint in (accounts_blueprint, auth_blueprint, sync_blueprint):
+    for blueprint in (
+        accounts_blueprint,
+        ai_blueprint,
+        auth_blueprint,
+        health_blueprint,
+        landing_blueprint,
+        sync_blueprint,
+    ):
         app.register_blueprint(blueprint)
+    app.cli.add_command(sync_commands)
     return app

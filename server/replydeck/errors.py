@@ -4,7 +4,7 @@ import logging
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
-from apiflask.types import ResponseReturnValueType
+from flask import Response, make_response
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -44,16 +44,16 @@ class ApiError(HTTPError):
         self.code = code
 
 
-def _render_error(error: HTTPError) -> ResponseReturnValueType:
+def _render_error(error: HTTPError) -> Response:
     if isinstance(error, ApiError):
         code = error.code
     else:
         code = _DEFAULT_ERROR_CODES.get(error.status_code, "http_error")
     body = {"code": code, "message": error.message, "details": error.detail}
-    return body, error.status_code, error.headers
+    return make_response(body, error.status_code, error.headers)
 
 
-def _render_database_outage(error: Exception) -> ResponseReturnValueType:
+def _render_database_outage(error: Exception) -> Response:
     logger.error("database_unavailable", exc_info=error)
     return _render_error(ApiError(503, "service_unavailable", "The database is unavailable."))
 

@@ -1,9 +1,10 @@
-"""The base model and the field types that all API schemas share."""
+"""The base model and the field types that schemas share."""
 
 import re
 from datetime import UTC, datetime
 from typing import Annotated
 
+from limits import parse_many
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -48,6 +49,12 @@ def _format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def _validate_rate_limit(value: str) -> str:
+    # Flask-Limiter only logs a limit that it cannot parse, and then enforces none.
+    parse_many(value)
+    return value
+
+
 # Accepts non-blank text that PostgreSQL can store. It goes after the length constraints:
 # `Annotated[str, Field(max_length=80), ValidText]`. Lengths count code points.
 ValidText = AfterValidator(_validate_text)
@@ -56,5 +63,7 @@ InputTimestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 
 # The format of JavaScript's `toISOString`, so a value survives a round trip through `Date`.
 Timestamp = Annotated[datetime, PlainSerializer(_format_timestamp, when_used="json")]
+
+RateLimit = Annotated[str, AfterValidator(_validate_rate_limit)]
 
 LanguageTag = Annotated[str, Field(max_length=35, pattern=r"^[A-Za-z]{2,8}(-[A-Za-z0-9]{1,8})*$")]

@@ -3,19 +3,12 @@
 from typing import Annotated, Literal
 
 from flask import current_app
-from limits import parse_many
 from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from replydeck.ai.settings import AiSettings
+from replydeck.schemas import RateLimit
 
-
-def _validate_rate_limit(value: str) -> str:
-    parse_many(value)
-    return value
-
-
-RateLimit = Annotated[str, AfterValidator(_validate_rate_limit)]
 HttpOrigin = Annotated[
     str, Field(pattern=r"^https?://[^/?#\s]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
 ]

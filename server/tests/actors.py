@@ -6,6 +6,10 @@ from uuid import UUID, uuid4
 
 from flask.testing import FlaskClient
 
+from replydeck.accounts import service
+from replydeck.accounts.models import User
+from replydeck.extensions import db
+
 
 @dataclass
 class Actor:
@@ -36,6 +40,14 @@ class Actor:
 
     def create_category(self, **fields):
         return self.push_one(build_category_upsert(**fields))["category"]
+
+    def set_role(self, role):
+        with self.client.application.app_context():
+            service.set_role(db.session.get_one(User, self.id), role)
+
+    def deactivate(self):
+        with self.client.application.app_context():
+            service.deactivate_user(db.session.get_one(User, self.id))
 
     def list_templates(self):
         return [template for template in self.pull()["templates"] if not template["deleted"]]

@@ -3,10 +3,12 @@ import logging
 from apiflask import APIBlueprint, EmptySchema
 from kombu.exceptions import OperationalError as BrokerError
 
+from replydeck.accounts.models import User
 from replydeck.accounts.service import deactivate_user
 from replydeck.accounts.tasks import erase_user
 from replydeck.auth.sessions import get_current_user, token_auth
 from replydeck.clock import get_current_time
+from replydeck.extensions import db
 
 logger = logging.getLogger(__name__)
 
@@ -18,8 +20,8 @@ blueprint = APIBlueprint("accounts", __name__)
 @blueprint.output(EmptySchema, status_code=204, description="The request is recorded.")
 def request_deletion() -> str:
     """Sign the user out everywhere, block sign-in, and erase their personal data."""
-    user = get_current_user()
-    user_id = user.id
+    user_id = get_current_user().id
+    user = db.session.get_one(User, user_id)
     user.deletion_requested_at = get_current_time()
     deactivate_user(user)
     try:

@@ -14,7 +14,7 @@ from replydeck.clock import get_current_time
 from replydeck.extensions import db
 from replydeck.settings import get_settings
 
-LINK_LIFETIME = timedelta(minutes=15)
+LINK_LIFETIME_MINUTES = 15
 TOKEN_PATTERN = r"[A-Za-z0-9_-]{43}"
 
 
@@ -24,7 +24,7 @@ def _hash_token(token: str) -> bytes:
 
 def create_sign_in_token(user_id: UUID) -> str:
     token = secrets.token_urlsafe(32)
-    expires_at = get_current_time() + LINK_LIFETIME
+    expires_at = get_current_time() + timedelta(minutes=LINK_LIFETIME_MINUTES)
     db.session.add(
         SignInToken(token_hash=_hash_token(token), user_id=user_id, expires_at=expires_at)
     )

@@ -20,6 +20,10 @@ _JWT_ALGORITHM = "HS256"
 token_auth = HTTPTokenAuth()
 
 
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), _JWT_ALGORITHM)
+
+
 def create_session(user_id: UUID) -> tuple[str, datetime]:
     """Commit a new session, and return its JWT and expiry time."""
     session_id = uuid4()
@@ -27,8 +31,7 @@ def create_session(user_id: UUID) -> tuple[str, datetime]:
     db.session.add(UserSession(id=session_id, user_id=user_id, expires_at=expires_at))
     db.session.commit()
     claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
-    secret_key = get_settings().secret_key.get_secret_value()
-    return jwt.encode(claims, secret_key, _JWT_ALGORITHM), expires_at
+    return jwt.encode(claims, _load_signing_key(), _JWT_ALGORITHM), expires_at
 
 
 def _create_unauthorized_error() -> ApiError:
@@ -38,9 +41,10 @@ def _create_unauthorized_error() -> ApiError:
 
 def _decode_token(token: str) -> tuple[UUID, UUID]:
     """Return the user id and session id. Expiry is checked later, against the session row."""
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [_JWT_ALGORITHM], options={"verify_exp": False})
+        claims = jwt.decode(
+            token, _load_signing_key(), [_JWT_ALGORITHM], options={"verify_exp": False}
+        )
         return UUID(claims["sub"]), UUID(claims["sid"])
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise _create_unauthorized_error() from error
@@ -66,6 +70,8 @@ def authenticate_session(token: str) -> User:
         .exists()
     )
     row = db.session.execute(select(User, is_session_valid).where(User.id == user_id)).first()
+    # Releases the connection, which a slow upload of the request body would otherwise hold.
+    db.session.close()
     user = require_access(row[0] if row else None)
     if not (row and row[1]):
         raise _create_unauthorized_error()
@@ -76,7 +82,7 @@ token_auth.verify_token(authenticate_session)
 
 
 def get_current_user() -> User:
-    """Return the user of a view that has `@blueprint.auth_required(token_auth)`."""
+    """Return the user, detached from the session, in a view that requires `token_auth`."""
     user = token_auth.current_user
     assert isinstance(user, User)
     return user

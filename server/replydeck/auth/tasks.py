@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
@@ -7,7 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 
 from replydeck.accounts.models import User
-from replydeck.auth.links import LINK_LIFETIME, build_sign_in_link, create_sign_in_token
+from replydeck.auth.links import LINK_LIFETIME_MINUTES, build_sign_in_link, create_sign_in_token
 from replydeck.auth.models import SignInToken, UserSession
 from replydeck.clock import get_current_time
 from replydeck.extensions import db
@@ -19,7 +18,7 @@ from replydeck.mail import Email, get_mailer
     max_retries=10,
     retry_backoff=True,
     retry_backoff_max=60,
-    expires=LINK_LIFETIME.total_seconds(),
+    expires=LINK_LIFETIME_MINUTES * 60,
 )
 def send_sign_in_email(user_id: UUID) -> None:
     """Mail a new link. The token is created here because task arguments are readable in Redis."""
@@ -30,7 +29,7 @@ def send_sign_in_email(user_id: UUID) -> None:
     context = {
         "email": recipient,
         "company_name": user.company.name,
-        "lifetime_minutes": LINK_LIFETIME // timedelta(minutes=1),
+        "lifetime_minutes": LINK_LIFETIME_MINUTES,
         "link": build_sign_in_link(create_sign_in_token(user_id)),
     }
     get_mailer().send_email(

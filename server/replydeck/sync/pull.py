@@ -30,7 +30,6 @@ def pull_changes(user: User, since: datetime | None) -> PullResponse:
         return _build_page(user, {})
 
     user_id = user.id
-    db.session.rollback()
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     user = require_access(db.session.get(User, user_id))
     visible_categories = Category.is_visible_to(user.company_id, user_id)

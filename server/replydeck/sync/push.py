@@ -22,8 +22,7 @@ def push_changes(user: User, changes: Sequence[Change]) -> PushResponse:
     """Apply each new `change_id` once and commit, or raise 403 and apply nothing."""
     writer = LibraryWriter(user.company_id, user)
     # The role or the access can have changed while this request waited for the lock.
-    db.session.refresh(user)
-    require_access(user)
+    user = require_access(db.session.get(User, user.id))
     batch = writer.create_batch(changes)
 
     # Replays skip the permission check: a change that was applied stays applied after a demotion.

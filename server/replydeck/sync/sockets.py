@@ -10,6 +10,9 @@ from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 
+# A read timeout would end an idle subscription, so only the separate emitter has one.
+_SUBSCRIBER_OPTIONS = {**REDIS_TIMEOUT_OPTIONS, "socket_timeout": None, "socket_keepalive": True}
+
 
 def _handle_connect(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
@@ -25,7 +28,9 @@ def init_sockets(app: Flask, redis_url: str | None) -> None:
     socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
-        client_manager=redis_url and RedisManager(redis_url, redis_options=REDIS_TIMEOUT_OPTIONS),
+        client_manager=RedisManager(redis_url, redis_options=_SUBSCRIBER_OPTIONS)
+        if redis_url
+        else None,
         transports=["websocket"],
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
@@ -33,3 +38,8 @@ def init_sockets(app: Flask, redis_url: str | None) -> None:
         manage_session=False,
     )
     socketio.on_event("connect", _handle_connect)
+    app.extensions["event_emitter"] = (
+        RedisManager(redis_url, write_only=True, redis_options=REDIS_TIMEOUT_OPTIONS)
+        if redis_url
+        else socketio
+    )

@@ -1,4 +1,5 @@
 import re
+from urllib.parse import parse_qs, urlsplit
 
 from replydeck.mail import Email
 
@@ -6,6 +7,10 @@ from replydeck.mail import Email
 def extract_link(text: str) -> str:
     """Return the sign-in link in the plain-text part of a mail."""
     return re.findall(r"https?://\S+", text)[0]
+
+
+def extract_token(text: str) -> str:
+    return parse_qs(urlsplit(extract_link(text)).query)["token"][0]
 
 
 class RecordingMailer:

@@ -1,0 +1,28 @@
+import click
+from flask.cli import AppGroup
+from sqlalchemy import func, update
+
+from replydeck.accounts.models import Company
+from replydeck.auth.sessions import delete_credentials
+from replydeck.extensions import db
+from replydeck.sync.events import notify_room
+
+sync_commands = AppGroup("sync", help="Maintain the state that devices sync with.")
+
+
+@sync_commands.command("reset")
+@click.confirmation_option(prompt="Sign out every user and make all devices sync in full?")
+def reset_sync() -> None:
+    """Rotate every sync epoch and revoke all sessions. Run this after a database restore.
+
+    A restore brings back revoked sessions, and leaves devices with records and cursors that the
+    database no longer has. Devices keep their pending changes.
+    """
+    company_ids = db.session.scalars(
+        update(Company).values(sync_epoch=func.gen_random_uuid()).returning(Company.id)
+    ).all()
+    delete_credentials(None)
+    db.session.commit()
+    for company_id in company_ids:
+        notify_room(company_id)
+    click.echo(f"Revoked all sessions. Companies with a new sync epoch: {len(company_ids)}.")

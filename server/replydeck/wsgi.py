@@ -1,0 +1,13 @@
+"""The production entry point of gunicorn and of the `flask` command."""
+
+from logging.config import dictConfig
+
+from replydeck.ai.http_provider import create_ai_provider
+from replydeck.app import create_app
+from replydeck.logs import LOG_CONFIG
+from replydeck.mail import SmtpMailer
+from replydeck.settings import load_production_settings
+
+dictConfig(LOG_CONFIG)
+settings = load_production_settings()
+app = create_app(settings, create_ai_provider(settings.ai), SmtpMailer(settings))
