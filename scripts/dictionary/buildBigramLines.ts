@@ -75,7 +75,7 @@ export function buildBigramLines(
     .map(([first, group]) =>
       encodeBigramLine(
         first,
-        group.map(({ second, cost }) => [second, cost]),
+        group.map(({ second, cost }) => ({ word: second, cost })),
       ),
     )
     .sort();

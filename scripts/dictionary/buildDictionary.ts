@@ -1,9 +1,10 @@
 import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
 import sum from 'lodash/sum';
 import {
+  COST_STEP,
   encodeWords,
   type DictionaryData,
-  type WordEntry,
 } from '../../src/keyboard/autocorrect/dictionaryFormat';
 import { buildBigramLines } from './buildBigramLines';
 import {
@@ -13,8 +14,10 @@ import {
 } from './readLanguages';
 
 /** The app decodes one block per task. */
-const WORDS_PER_BLOCK = 500;
+const WORDS_PER_BLOCK = 400;
 const WORD = /^\p{Ll}[\p{Ll}']*$/u;
+/** Corpus words outside the spelling lists are mostly names, which are seldom meant in lower case. */
+const UNLISTED_WORD_WEIGHT = 0.25;
 /** `cuss` rates a word 0 when it is unlikely to be profane, and 1 or 2 otherwise. */
 const MIN_PROFANITY_RATING = 1;
 
@@ -24,9 +27,7 @@ function readWordCounts(sources: DictionarySources): Map<string, number> {
       ([word = '', count]) => [word, Number(count)],
     ),
   );
-  const counts = new Map(
-    [...corpusCounts].filter(([, count]) => count >= sources.minCount),
-  );
+  const counts = new Map<string, number>();
   for (const { files, count } of sources.spellingLists) {
     for (const word of files.flatMap((file): string[] => requireModule(file))) {
       if (WORD.test(word) && !counts.has(word)) {
@@ -34,6 +35,11 @@ function readWordCounts(sources: DictionarySources): Map<string, number> {
       }
     }
   }
+  corpusCounts.forEach((count, word) => {
+    if (!counts.has(word) && count >= sources.minCount) {
+      counts.set(word, count * UNLISTED_WORD_WEIGHT);
+    }
+  });
   sources.excludedWords.forEach(word => counts.delete(word));
   return counts;
 }
@@ -51,6 +57,23 @@ function findOffensiveWords(
   return [...new Set([...profanities, ...sources.offensiveWords])]
     .filter(word => !sources.inoffensiveWords.includes(word))
     .sort();
+}
+
+function buildWordBlocks(
+  costs: Map<string, number>,
+): DictionaryData['wordBlocks'] {
+  const wordsByCost = groupBy(
+    [...costs.keys()].sort(),
+    word => Math.round(costs.get(word)! / COST_STEP) * COST_STEP,
+  );
+  return Object.entries(wordsByCost)
+    .flatMap(([cost, words]) =>
+      chunk(words, WORDS_PER_BLOCK).map(block => ({
+        cost: Number(cost),
+        words: encodeWords(block),
+      })),
+    )
+    .sort((left, right) => left.cost - right.cost);
 }
 
 function countPrefixes(words: string[]): number {
@@ -76,17 +99,16 @@ export function buildDictionary(
   sources.frequencies.forEach((perMillion, word) =>
     costs.set(word.toLowerCase(), Math.log(1_000_000 / perMillion)),
   );
-  const words = [...costs.keys()].sort();
-  const entries = words.map((word): WordEntry => [word, costs.get(word)!]);
 
   return {
-    wordBlocks: chunk(entries, WORDS_PER_BLOCK).map(encodeWords),
-    prefixCount: countPrefixes(words),
+    wordBlocks: buildWordBlocks(costs),
+    prefixCount: countPrefixes([...costs.keys()]),
     bigramLines: buildBigramLines(sources, counts),
     capitalizedWords: [...sources.frequencies.keys()].filter(
       word => word !== word.toLowerCase(),
     ),
     suffixes: sources.suffixes,
+    titles: sources.titles,
     offensiveWords,
     foreignWords: [...new Set(foreignWords)].sort(),
   };

@@ -19,6 +19,7 @@ interface SourceDefinition {
   /** A module of the `cuss` package. */
   profanityModule: string;
   suffixes: string[];
+  titles: string[];
 }
 
 export interface DictionarySources extends SourceDefinition {

@@ -7,9 +7,32 @@ import {
 } from './parseWordContext';
 import { rankWords } from './rankWords';
 import { getLetterCosts } from './touchModel';
-import type { Suggestions, TypingContext } from './types';
+import type { LetterKey, Suggestions, TypingContext } from './types';
 
 const CANDIDATE_COUNT = 2;
+/** Templates hold everyday words too, such as `in` and `on`. Those stay correctable. */
+const MAX_EVERYDAY_WORD_COST = 11;
+
+/** A long press is no slip, and a final apostrophe is a possessive or a closing quote. */
+function hasDeliberateCharacter(
+  word: string,
+  letterKeys: readonly LetterKey[],
+): boolean {
+  return (
+    word.endsWith("'") ||
+    word
+      .replaceAll("'", '')
+      .split('')
+      .some(letter => !letterKeys.some(key => key.letter === letter))
+  );
+}
+
+function isNameOrAcronym({ typedWord, isSentenceStart }: WordContext): boolean {
+  const letterCase = getLetterCase(typedWord);
+  return letterCase === 'capitalized'
+    ? !isSentenceStart
+    : letterCase !== 'lower';
+}
 
 /** Suggests and corrects words in one field. It keeps nothing beyond that field. */
 export class AutocorrectSession {
@@ -27,13 +50,14 @@ export class AutocorrectSession {
     touches,
     letterKeys,
   }: TypingContext): Suggestions | null {
-    const context = parseWordContext(textBeforeCursor);
+    const { dictionary } = this;
+    const context = parseWordContext(textBeforeCursor, dictionary.titles);
     if (!context) {
       return null;
     }
     const { typedWord } = context;
     const word = normalizeWord(typedWord);
-    const stem = this.removeSuffix(word);
+    const stem = dictionary.removeSuffix(word);
     const firstTouchIndex = touches.length - typedWord.length;
     const letterCosts = stem
       .split('')
@@ -44,19 +68,27 @@ export class AutocorrectSession {
           letterKeys,
         ),
       );
-    const ranking = rankWords(this.dictionary, stem, letterCosts, context);
-    const candidates = ranking.words
-      .slice(0, CANDIDATE_COUNT)
-      .map(
-        candidate =>
-          copyLetterCase(typedWord, this.dictionary.getSpelling(candidate)) +
-          typedWord.slice(stem.length),
-      );
+    const { words, isConfident } = rankWords(
+      dictionary,
+      stem,
+      letterCosts,
+      context,
+    );
+
+    const candidates = this.spellCandidates(
+      isConfident ? words : [stem, ...words],
+      typedWord,
+      typedWord.slice(stem.length),
+    );
+    const [bestWord = ''] = words;
+    const lacksOnlyApostrophe =
+      dictionary.getSpelling(bestWord).replace("'", '') === typedWord;
     const isCorrected =
-      ranking.isConfident &&
+      isConfident &&
+      (lacksOnlyApostrophe || !isNameOrAcronym(context)) &&
+      !hasDeliberateCharacter(word, letterKeys) &&
       !this.isProtected(word) &&
-      !this.isProtected(stem) &&
-      !isNameOrAcronym(context);
+      !this.isProtected(stem);
     return {
       typedWord,
       candidates,
@@ -69,25 +101,31 @@ export class AutocorrectSession {
     this.keptWords.add(normalizeWord(word));
   }
 
-  private removeSuffix(word: string): string {
-    const suffix = this.dictionary.suffixes.find(ending =>
-      word.endsWith(ending),
-    );
-    return suffix ? word.slice(0, -suffix.length) : word;
+  /** The typed word is left out, unless its spelling differs: `I` for `i`. */
+  private spellCandidates(
+    words: string[],
+    typedWord: string,
+    suffix: string,
+  ): string[] {
+    // Completions of a stem rarely take its suffix: `orders's` for `order's`.
+    const wordCount = suffix ? 1 : CANDIDATE_COUNT + 1;
+    return words
+      .slice(0, wordCount)
+      .map(
+        word =>
+          copyLetterCase(typedWord, this.dictionary.getSpelling(word)) + suffix,
+      )
+      .map(word => (typedWord.includes('’') ? word.replaceAll("'", '’') : word))
+      .filter(word => word !== typedWord)
+      .slice(0, CANDIDATE_COUNT);
   }
 
   private isProtected(word: string): boolean {
     return (
       this.keptWords.has(word) ||
-      this.templateWords.has(word) ||
-      this.dictionary.offensiveWords.has(word)
+      this.dictionary.offensiveWords.has(word) ||
+      (this.templateWords.has(word) &&
+        this.dictionary.trie.getWordCost(word) > MAX_EVERYDAY_WORD_COST)
     );
   }
-}
-
-function isNameOrAcronym({ typedWord, isSentenceStart }: WordContext): boolean {
-  const letterCase = getLetterCase(typedWord);
-  return letterCase === 'capitalized'
-    ? !isSentenceStart
-    : letterCase !== 'lower';
 }

@@ -20,15 +20,17 @@ function yieldToEventLoop(): Promise<void> {
 /** The words of one language. Every `word` parameter is in lower case. */
 export class Dictionary {
   readonly trie: WordTrie;
-  readonly suffixes: readonly string[];
+  readonly titles: ReadonlySet<string>;
   readonly offensiveWords: ReadonlySet<string>;
   readonly foreignWords: ReadonlySet<string>;
+  private readonly suffixes: readonly string[];
   private readonly capitalizedWords: ReadonlyMap<string, string>;
   private readonly bigramLines = new Map<string, string>();
 
   private constructor(data: DictionaryData) {
     this.trie = new WordTrie(data.prefixCount);
     this.suffixes = data.suffixes;
+    this.titles = new Set(data.titles);
     this.offensiveWords = new Set(data.offensiveWords);
     this.foreignWords = new Set(data.foreignWords);
     this.capitalizedWords = new Map(
@@ -40,11 +42,9 @@ export class Dictionary {
   static async build(data: DictionaryData): Promise<Dictionary> {
     await yieldToEventLoop();
     const dictionary = new Dictionary(data);
-    for (const block of data.wordBlocks) {
+    for (const { cost, words } of data.wordBlocks) {
       await yieldToEventLoop();
-      decodeWords(block).forEach(entry =>
-        dictionary.trie.addWord(entry[0], entry[1]),
-      );
+      decodeWords(words).forEach(word => dictionary.trie.addWord(word, cost));
     }
     for (const lines of chunk(data.bigramLines, BIGRAM_LINES_PER_TASK)) {
       await yieldToEventLoop();
@@ -59,6 +59,11 @@ export class Dictionary {
   getBigramCost(previousWord: string | null, word: string): number {
     const line = previousWord && this.bigramLines.get(previousWord);
     return line ? (findBigramCost(line, word) ?? UNLISTED_BIGRAM_COST) : 0;
+  }
+
+  removeSuffix(word: string): string {
+    const suffix = this.suffixes.find(ending => word.endsWith(ending));
+    return suffix ? word.slice(0, -suffix.length) : word;
   }
 
   getSpelling(word: string): string {

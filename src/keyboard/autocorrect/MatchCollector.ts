@@ -1,7 +1,7 @@
 /** A whole word that costs this much more than the best one cannot win, even in context. */
 const CORRECTION_BEAM_WIDTH = 5;
 /** A word that costs this much more than the best one is not worth showing. */
-const SUGGESTION_BEAM_WIDTH = 10;
+const SUGGESTION_BEAM_WIDTH = 14;
 /** Enough for the bar after the previous word has reordered them. */
 const SUGGESTION_COUNT = 4;
 

@@ -8,6 +8,7 @@ export const ROOT_NODE = 1;
 export class WordTrie {
   readonly charCodes: Uint16Array;
   readonly firstChildren: Uint32Array;
+  /** Siblings are in ascending order of `subtreeCosts`, so a search can stop early. */
   readonly nextSiblings: Uint32Array;
   /** The cost of the word that ends at a node, or Infinity. */
   readonly wordCosts: Float32Array;
@@ -16,26 +17,25 @@ export class WordTrie {
   private readonly parents: Uint32Array;
   private lastNode = ROOT_NODE;
 
-  /** `prefixCount` is at least the number of distinct non-empty prefixes of the words. */
+  /** `prefixCount` is the number of distinct non-empty prefixes of the words. */
   constructor(prefixCount: number) {
     const length = ROOT_NODE + 1 + prefixCount;
-    this.parents = new Uint32Array(length);
     this.charCodes = new Uint16Array(length);
     this.firstChildren = new Uint32Array(length);
     this.nextSiblings = new Uint32Array(length);
     this.wordCosts = new Float32Array(length).fill(Infinity);
-    this.subtreeCosts = new Float32Array(length).fill(Infinity);
-    this.subtreeCosts[ROOT_NODE] = 0;
+    this.subtreeCosts = new Float32Array(length);
+    this.parents = new Uint32Array(length);
   }
 
+  /** Words must be added in ascending order of `cost`. */
   addWord(word: string, cost: number): void {
     let node = ROOT_NODE;
     for (let index = 0; index < word.length; index++) {
       const charCode = word.charCodeAt(index);
-      node = this.findChild(node, charCode) || this.addChild(node, charCode);
-      if (cost < this.subtreeCosts[node]!) {
-        this.subtreeCosts[node] = cost;
-      }
+      node =
+        this.findChild(node, charCode) ||
+        this.appendChild(node, charCode, cost);
     }
     this.wordCosts[node] = cost;
   }
@@ -45,9 +45,6 @@ export class WordTrie {
     let node = ROOT_NODE;
     for (let index = 0; index < word.length; index++) {
       node = this.findChild(node, word.charCodeAt(index));
-      if (node === NO_NODE) {
-        return Infinity;
-      }
     }
     return this.wordCosts[node]!;
   }
@@ -68,12 +65,21 @@ export class WordTrie {
     return child;
   }
 
-  private addChild(node: number, charCode: number): number {
+  private appendChild(node: number, charCode: number, cost: number): number {
     const child = ++this.lastNode;
-    this.parents[child] = node;
     this.charCodes[child] = charCode;
-    this.nextSiblings[child] = this.firstChildren[node]!;
-    this.firstChildren[node] = child;
+    this.subtreeCosts[child] = cost;
+    this.parents[child] = node;
+
+    let sibling = this.firstChildren[node]!;
+    if (sibling === NO_NODE) {
+      this.firstChildren[node] = child;
+      return child;
+    }
+    while (this.nextSiblings[sibling] !== NO_NODE) {
+      sibling = this.nextSiblings[sibling]!;
+    }
+    this.nextSiblings[sibling] = child;
     return child;
   }
 }

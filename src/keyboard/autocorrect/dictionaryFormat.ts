@@ -1,39 +1,39 @@
+import clamp from 'lodash/clamp';
+
 /**
  * A generated dictionary file. Throughout the engine, a cost is the negative
  * natural logarithm of a probability.
  */
 export interface DictionaryData {
-  /** The lower-case words, in blocks of `encodeWords` output. */
-  wordBlocks: string[];
+  /** The lower-case words as `encodeWords` output, in ascending order of cost. */
+  wordBlocks: { cost: number; words: string }[];
   /** The number of distinct non-empty prefixes of the words. */
   prefixCount: number;
-  /** One line per word: `word follower:c follower:c`, where `c` is an encoded bigram cost. */
+  /** One `encodeBigramLine` output for each first word. */
   bigramLines: string[];
   /** Words that always have a capital, such as `I'm`. */
   capitalizedWords: string[];
   /** Endings that any word can take, such as `'s`. */
   suffixes: string[];
-  /** Lower-case words that are neither suggested nor corrected. */
+  /** Abbreviations whose period does not end a sentence, such as `mr`. */
+  titles: string[];
+  /** Words that are neither suggested nor corrected. */
   offensiveWords: string[];
-  /** Common lower-case words of the other keyboard languages. */
+  /** Common words of the other keyboard languages. */
   foreignWords: string[];
 }
 
-export type WordEntry = [word: string, cost: number];
+export interface Follower {
+  word: string;
+  /** What the first word adds to this word's cost; negative for a likely pair. */
+  cost: number;
+}
+
+/** The precision of stored costs. */
+export const COST_STEP = 0.5;
 
 const RADIX = 36;
-const COST_STEP = 0.5;
-const MIN_WORD_COST = 3;
 const MIN_BIGRAM_COST = -9;
-
-function encodeCost(cost: number, minCost: number): string {
-  const step = Math.round((cost - minCost) / COST_STEP);
-  return Math.min(Math.max(step, 0), RADIX - 1).toString(RADIX);
-}
-
-function decodeCost(digit: string, minCost: number): number {
-  return parseInt(digit, RADIX) * COST_STEP + minCost;
-}
 
 function getSharedPrefixLength(first: string, second: string): number {
   let length = 0;
@@ -44,36 +44,32 @@ function getSharedPrefixLength(first: string, second: string): number {
 }
 
 /**
- * Front-codes sorted entries. Each is one digit for the length of the prefix
- * that it shares with the previous word, the other letters, and a cost digit.
+ * Front coding: one digit replaces the prefix that a word shares with the one
+ * before it, so `ship shop` becomes `0ship 2op`.
  */
-export function encodeWords(sortedEntries: WordEntry[]): string {
-  return sortedEntries
-    .map(([word, cost], index) => {
-      const previousWord = sortedEntries[index - 1]?.[0] ?? '';
-      const prefixLength = getSharedPrefixLength(previousWord, word);
-      return (
-        prefixLength.toString(RADIX) +
-        word.slice(prefixLength) +
-        encodeCost(cost, MIN_WORD_COST)
-      );
+export function encodeWords(sortedWords: string[]): string {
+  return sortedWords
+    .map((word, index) => {
+      const length = getSharedPrefixLength(sortedWords[index - 1] ?? '', word);
+      return length.toString(RADIX) + word.slice(length);
     })
     .join(' ');
 }
 
-export function decodeWords(block: string): WordEntry[] {
+export function decodeWords(encodedWords: string): string[] {
   let word = '';
-  return block.split(' ').map(entry => {
-    word = word.slice(0, parseInt(entry.charAt(0), RADIX)) + entry.slice(1, -1);
-    return [word, decodeCost(entry.slice(-1), MIN_WORD_COST)];
+  return encodedWords.split(' ').map(entry => {
+    word = word.slice(0, parseInt(entry.charAt(0), RADIX)) + entry.slice(1);
+    return word;
   });
 }
 
-/** A follower's cost is what `word` adds to its word cost; it is negative for a likely pair. */
-export function encodeBigramLine(word: string, followers: WordEntry[]): string {
-  const fields = followers.map(
-    ([follower, cost]) => `${follower}:${encodeCost(cost, MIN_BIGRAM_COST)}`,
-  );
+/** Returns `word follower:c follower:c`, with one digit `c` for each cost. It is searched as it is. */
+export function encodeBigramLine(word: string, followers: Follower[]): string {
+  const fields = followers.map(follower => {
+    const step = Math.round((follower.cost - MIN_BIGRAM_COST) / COST_STEP);
+    return `${follower.word}:${clamp(step, 0, RADIX - 1).toString(RADIX)}`;
+  });
   return [word, ...fields].join(' ');
 }
 
@@ -84,7 +80,9 @@ export function getBigramLineWord(line: string): string {
 export function findBigramCost(line: string, follower: string): number | null {
   const key = ` ${follower}:`;
   const index = line.indexOf(key);
-  return index < 0
-    ? null
-    : decodeCost(line.charAt(index + key.length), MIN_BIGRAM_COST);
+  if (index < 0) {
+    return null;
+  }
+  const step = parseInt(line.charAt(index + key.length), RADIX);
+  return MIN_BIGRAM_COST + step * COST_STEP;
 }

@@ -18,8 +18,6 @@ const MAX_WORD_LENGTH = 24;
 const WORD_TOKEN = /^[("'“‘«¿¡[]*(\p{L}[\p{L}'’]*)$/u;
 const CLOSING_PUNCTUATION = /[.,!?;:)"”»\]]+$/;
 const SENTENCE_END = /(?:^|[.!?]["”)]*\s|\n)\s*$/;
-/** The period of a title does not end a sentence, and a name follows it. */
-const TITLE_END = /(?:^|\s)(?:mr|mrs|ms|mx|dr|prof|st)\.\s+$/i;
 
 /** Returns the form in which the dictionary holds `word`. */
 export function normalizeWord(word: string): string {
@@ -38,7 +36,10 @@ function parseRecentWords(tokens: string[]): string[] {
 }
 
 /** Returns null unless `textBeforeCursor` ends in a plain word. */
-export function parseWordContext(textBeforeCursor: string): WordContext | null {
+export function parseWordContext(
+  textBeforeCursor: string,
+  titles: ReadonlySet<string>,
+): WordContext | null {
   const text = textBeforeCursor.slice(-CONTEXT_LENGTH);
   const tokens = text.split(/\s+/);
   const token = tokens.pop() ?? '';
@@ -50,10 +51,13 @@ export function parseWordContext(textBeforeCursor: string): WordContext | null {
     // The first token may be cut off.
     tokens.shift();
   }
-  const precedingText = text.slice(0, -token.length);
+  const previousToken = tokens.at(-1) ?? '';
+  const followsTitle =
+    previousToken.endsWith('.') &&
+    titles.has(normalizeWord(previousToken.slice(0, -1)));
   const isSentenceStart =
-    SENTENCE_END.test(precedingText) && !TITLE_END.test(precedingText);
-  const previousWord = parseWord(tokens.at(-1) ?? '');
+    !followsTitle && SENTENCE_END.test(text.slice(0, -token.length));
+  const previousWord = parseWord(previousToken);
   return {
     typedWord,
     previousWord:

@@ -7,35 +7,49 @@ import {
 import { MatchCollector } from './MatchCollector';
 import type { WordContext } from './parseWordContext';
 import { searchTrie } from './searchTrie';
-import type { LetterCosts } from './touchModel';
+import { isNearMiss, type LetterCosts } from './touchModel';
 
 export interface Ranking {
-  /** Other words than the typed one, best first. */
+  /** Words other than the typed one, best first. */
   words: string[];
   /** Whether `words[0]` is clearly what was meant. */
   isConfident: boolean;
+}
+
+interface RankedWord {
+  word: string;
+  cost: number;
 }
 
 /** Replacing a real word is the mistake that users mind most. */
 const KNOWN_WORD_BONUS = 1;
 const MIN_CORRECTION_PROBABILITY = 0.7;
 
-function getKeepCost(
+function compareCosts(first: RankedWord, second: RankedWord): number {
+  return first.cost - second.cost;
+}
+
+/** Returns the cost of the explanation that `word` was meant as it is. */
+function getLiteralCost(
   dictionary: Dictionary,
   word: string,
-  context: WordContext,
+  { previousWord, recentWords }: WordContext,
 ): number {
-  const foreignLogOdds = getForeignLogOdds(dictionary, context.recentWords);
+  const foreignLogOdds = getForeignLogOdds(dictionary, recentWords);
   if (foreignLogOdds >= 0) {
     return -Infinity;
   }
   return Math.min(
     dictionary.trie.getWordCost(word) +
-      dictionary.getBigramCost(context.previousWord, word) -
+      dictionary.getBigramCost(previousWord, word) -
       KNOWN_WORD_BONUS,
     getUnknownWordCost(word),
     getForeignWordCost(dictionary, word) - foreignLogOdds,
   );
+}
+
+function getProbability(cost: number, allCosts: number[]): number {
+  return 1 / allCosts.reduce((sum, other) => sum + Math.exp(cost - other), 0);
 }
 
 /**
@@ -50,40 +64,32 @@ export function rankWords(
 ): Ranking {
   const matches = new MatchCollector(getUnknownWordCost(word));
   searchTrie(dictionary.trie, word, letterCosts, matches);
+  matches.wholeWords.delete(word);
 
   const rankInContext = (costs: Map<string, number>): RankedWord[] =>
-    Array.from(costs.keys())
-      .filter(match => match !== word)
-      .map(match => ({
-        word: match,
-        cost:
-          costs.get(match)! +
-          dictionary.getBigramCost(context.previousWord, match),
-      }))
-      .sort(compareCosts);
+    Array.from(costs, ([match, cost]) => ({
+      word: match,
+      cost: cost + dictionary.getBigramCost(context.previousWord, match),
+    })).sort(compareCosts);
   const wholeWords = rankInContext(matches.wholeWords);
-  const words = [...wholeWords, ...rankInContext(matches.completions)]
-    .sort(compareCosts)
-    .map(match => match.word);
+  const completions = rankInContext(matches.completions);
 
-  const best = wholeWords[0];
-  if (best) {
-    const relativeWeight = wholeWords.reduce(
-      (sum, match) => sum + Math.exp(best.cost - match.cost),
-      Math.exp(best.cost - getKeepCost(dictionary, word, context)),
-    );
-    if (1 / relativeWeight >= MIN_CORRECTION_PROBABILITY) {
-      return { words: [...new Set([best.word, ...words])], isConfident: true };
-    }
-  }
-  return { words: [...new Set(words)], isConfident: false };
-}
+  const [best] = wholeWords;
+  const isKnownWord = dictionary.trie.getWordCost(word) < Infinity;
+  const isConfident =
+    best !== undefined &&
+    (!isKnownWord || isNearMiss(best.word, letterCosts)) &&
+    getProbability(best.cost, [
+      getLiteralCost(dictionary, word, context),
+      ...wholeWords.map(match => match.cost),
+    ]) >= MIN_CORRECTION_PROBABILITY;
 
-interface RankedWord {
-  word: string;
-  cost: number;
-}
-
-function compareCosts(first: RankedWord, second: RankedWord): number {
-  return first.cost - second.cost;
+  const words = [
+    ...(isConfident ? [best] : []),
+    ...[...wholeWords, ...completions].sort(compareCosts),
+  ].map(match => match.word);
+  return {
+    words: [...new Set(words)].filter(match => match !== word),
+    isConfident,
+  };
 }

@@ -5,14 +5,21 @@ import { NO_NODE, ROOT_NODE, type WordTrie } from './WordTrie';
 const APOSTROPHE = "'".charCodeAt(0);
 
 const MISSING_APOSTROPHE_COST = 2;
-const MISSING_DOUBLE_LETTER_COST = 5;
+const MISSING_DOUBLE_LETTER_COST = 4;
 const MISSING_LETTER_COST = 6;
 const EXTRA_LETTER_COST = 8.5;
 /** For an extra touch on or near the key of the letter before or after it. */
 const EXTRA_NEARBY_LETTER_COST = 6;
 const SWAPPED_LETTERS_COST = 6;
 const COMPLETION_COST = 2;
-const MAX_TYPING_COST = 13;
+
+/**
+ * The limit on the cost of typing errors grows with the letters typed. The trie
+ * branches most near its root, so this limit decides the search time.
+ */
+const INITIAL_ERROR_LIMIT = 7;
+const ERROR_LIMIT_PER_LETTER = 1.25;
+const MAX_ERROR_LIMIT = 16;
 
 /**
  * Adds to `matches` the words that `typedWord` may stand for, each with its own
@@ -29,31 +36,34 @@ export function searchTrie(
     trie;
   const typedCodes = letterCosts.map((_, index) => typedWord.charCodeAt(index));
   const extraLetterCosts = letterCosts.map((costs, index) =>
-    (typedCodes[index - 1] ?? 0) in costs ||
-    (typedCodes[index + 1] ?? 0) in costs
+    costs.has(typedWord.charCodeAt(index - 1)) ||
+    costs.has(typedWord.charCodeAt(index + 1))
       ? EXTRA_NEARBY_LETTER_COST
       : EXTRA_LETTER_COST,
+  );
+  const errorLimits = Array.from({ length: typedWord.length + 1 }, (_, index) =>
+    Math.min(
+      INITIAL_ERROR_LIMIT + ERROR_LIMIT_PER_LETTER * index,
+      MAX_ERROR_LIMIT,
+    ),
   );
 
   function visitCompletions(node: number, cost: number): void {
     let child = firstChildren[node]!;
     for (; child !== NO_NODE; child = nextSiblings[child]!) {
-      if (cost + subtreeCosts[child]! < matches.maxCompletionCost) {
-        if (cost + wordCosts[child]! < matches.maxCompletionCost) {
-          matches.addCompletion(trie.getWord(child), cost + wordCosts[child]!);
-        }
-        visitCompletions(child, cost);
+      if (cost + subtreeCosts[child]! >= matches.maxCompletionCost) {
+        return;
       }
+      if (cost + wordCosts[child]! < matches.maxCompletionCost) {
+        matches.addCompletion(trie.getWord(child), cost + wordCosts[child]!);
+      }
+      visitCompletions(child, cost);
     }
   }
 
   /** The letters down to `node` account for the typed letters before `index`, at `cost`. */
   function visitNode(node: number, index: number, cost: number): void {
-    if (
-      node === NO_NODE ||
-      cost > MAX_TYPING_COST ||
-      cost + subtreeCosts[node]! > matches.maxCost
-    ) {
+    if (node === NO_NODE || cost + subtreeCosts[node]! > matches.maxCost) {
       return;
     }
     const costs = letterCosts[index];
@@ -70,36 +80,42 @@ export function searchTrie(
     }
 
     const nextCosts = letterCosts[index + 1];
-    const typingBudget = MAX_TYPING_COST - cost;
+    const errorBudget = errorLimits[index]! - cost;
     let child = firstChildren[node]!;
     for (; child !== NO_NODE; child = nextSiblings[child]!) {
       let budget = matches.maxCost - cost - subtreeCosts[child]!;
       if (budget < 0) {
-        continue;
+        break;
       }
-      budget = budget < typingBudget ? budget : typingBudget;
+      budget = budget < errorBudget ? budget : errorBudget;
       const code = charCodes[child]!;
 
       if (costs && code !== typedCode) {
-        const substitutionCost = costs[code] ?? MAX_SUBSTITUTION_COST;
+        const substitutionCost = costs.get(code) ?? MAX_SUBSTITUTION_COST;
         if (substitutionCost <= budget) {
           visitNode(child, index + 1, cost + substitutionCost);
         }
       }
-      if (code === APOSTROPHE) {
-        visitNode(child, index, cost + MISSING_APOSTROPHE_COST);
-      } else if (code === charCodes[node]) {
-        visitNode(child, index, cost + MISSING_DOUBLE_LETTER_COST);
-      } else if (MISSING_LETTER_COST <= budget) {
-        visitNode(child, index, cost + MISSING_LETTER_COST);
+      const missingCost =
+        code === APOSTROPHE
+          ? MISSING_APOSTROPHE_COST
+          : code === charCodes[node]
+            ? MISSING_DOUBLE_LETTER_COST
+            : MISSING_LETTER_COST;
+      if (missingCost <= budget) {
+        visitNode(child, index, cost + missingCost);
       }
-      if (SWAPPED_LETTERS_COST <= budget && nextCosts?.[code] !== undefined) {
-        const swapCost = SWAPPED_LETTERS_COST + nextCosts[code];
-        visitNode(trie.findChild(child, typedCode), index + 2, cost + swapCost);
+      if (nextCosts && SWAPPED_LETTERS_COST <= budget) {
+        const swapCost =
+          SWAPPED_LETTERS_COST + (nextCosts.get(code) ?? Infinity);
+        if (swapCost <= budget) {
+          const grandchild = trie.findChild(child, typedCode);
+          visitNode(grandchild, index + 2, cost + swapCost);
+        }
       }
     }
 
-    if (costs) {
+    if (costs && extraLetterCosts[index]! <= errorBudget) {
       visitNode(node, index + 1, cost + extraLetterCosts[index]!);
     }
   }

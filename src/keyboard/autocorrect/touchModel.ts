@@ -7,8 +7,11 @@ const VERTICAL_DEVIATION = 0.23;
 /** A letter from a distant key is a spelling mistake, whatever the distance. */
 export const MAX_SUBSTITUTION_COST = 10;
 
+/** Reached by a touch about a quarter of a key's width from the letter's key. */
+const MAX_NEAR_MISS_COST = 3.5;
+
 /** Costs by char code. A letter without an entry costs `MAX_SUBSTITUTION_COST`. */
-export type LetterCosts = Readonly<Record<number, number | undefined>>;
+export type LetterCosts = ReadonlyMap<number, number>;
 
 function getTouchCost(touch: TouchPoint, key: LetterKey): number {
   const x = ((touch.x - key.x) / key.width - 0.5) / HORIZONTAL_DEVIATION;
@@ -25,7 +28,7 @@ export function getLetterCosts(
   touch: TouchPoint | null,
   letterKeys: readonly LetterKey[],
 ): LetterCosts {
-  const costs: Record<number, number> = {};
+  const costs = new Map<number, number>();
   const typedKey = letterKeys.find(key => key.letter === letter);
   if (typedKey) {
     const point = touch ?? {
@@ -36,10 +39,23 @@ export function getLetterCosts(
     letterKeys.forEach(key => {
       const cost = getTouchCost(point, key) - typedCost;
       if (cost < MAX_SUBSTITUTION_COST) {
-        costs[key.letter.charCodeAt(0)] = Math.max(cost, 0);
+        costs.set(key.letter.charCodeAt(0), Math.max(cost, 0));
       }
     });
   }
-  costs[letter.charCodeAt(0)] = 0;
-  return costs;
+  return costs.set(letter.charCodeAt(0), 0);
+}
+
+/** Whether every touch was on, or close to, the key of the letter that `word` has there. */
+export function isNearMiss(
+  word: string,
+  letterCosts: readonly LetterCosts[],
+): boolean {
+  return (
+    word.length === letterCosts.length &&
+    letterCosts.every(
+      (costs, index) =>
+        (costs.get(word.charCodeAt(index)) ?? Infinity) <= MAX_NEAR_MISS_COST,
+    )
+  );
 }
