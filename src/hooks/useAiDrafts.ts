@@ -1,9 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 import type { DraftKind, DraftRequest } from '../services/api/ai';
 import {
   draftsCancelled,
   draftsCleared,
   draftsRequested,
+  IDLE_DRAFT_STATE,
   type DraftState,
 } from '../store/ai/draftsSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
@@ -23,21 +24,24 @@ export interface AiDrafts extends DraftState {
 /** Unmounting aborts the request and removes its result from the store. */
 export function useAiDrafts(kind: DraftKind): AiDrafts {
   const dispatch = useAppDispatch();
-  const state = useAppSelector(root => root.ai.drafts[kind]);
+  const callerId = useId();
+  const state = useAppSelector(
+    root => root.ai.drafts[callerId] ?? IDLE_DRAFT_STATE,
+  );
   const isOffline = !useIsOnline();
   const actions = useMemo(
     () => ({
       requestDrafts(request: DraftRequest): void {
-        dispatch(draftsRequested({ kind, request }));
+        dispatch(draftsRequested({ callerId, kind, request }));
       },
       cancelRequest(): void {
-        dispatch(draftsCancelled({ kind }));
+        dispatch(draftsCancelled({ callerId }));
       },
       clearResult(): void {
-        dispatch(draftsCleared({ kind }));
+        dispatch(draftsCleared({ callerId }));
       },
     }),
-    [dispatch, kind],
+    [dispatch, callerId, kind],
   );
 
   useEffect(() => actions.clearResult, [actions]);

@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { call, select, type SagaGenerator } from 'typed-redux-saga';
+import { select, type SagaGenerator } from 'typed-redux-saga';
 import { ApiError } from '../../services/api/ApiError';
 import { selectIsOnline } from '../device/deviceSlice';
 import { callAuthenticated } from '../session/callAuthenticated';
@@ -21,11 +21,9 @@ export function* callAiService<Value>(
   }
   const controller = new AbortController();
   try {
-    return yield* call(function* () {
-      return yield* callAuthenticated(http =>
-        sendRequest(http, controller.signal),
-      );
-    });
+    return yield* callAuthenticated(http =>
+      sendRequest(http, controller.signal),
+    );
   } finally {
     controller.abort();
   }

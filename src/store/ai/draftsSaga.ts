@@ -1,15 +1,17 @@
 import { isAnyOf, type Action } from '@reduxjs/toolkit';
-import { call, put, race, take, takeEvery } from 'typed-redux-saga';
-import type { SagaGenerator } from 'typed-redux-saga';
+import {
+  call,
+  put,
+  race,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
 import {
   MAX_AI_INPUT_LENGTH,
   MAX_INSTRUCTION_LENGTH,
 } from '../../constants/limits';
-import {
-  generateDrafts,
-  type DraftKind,
-  type DraftRequest,
-} from '../../services/api/ai';
+import { generateDrafts, type DraftRequest } from '../../services/api/ai';
 import { countCodePoints } from '../../utils/text';
 import { callAiService, describeAiError } from './callAiService';
 import {
@@ -18,6 +20,7 @@ import {
   draftsFailed,
   draftsReceived,
   draftsRequested,
+  type DraftsRequestedPayload,
 } from './draftsSlice';
 
 const isInterruption = isAnyOf(draftsRequested, draftsCancelled, draftsCleared);
@@ -35,33 +38,37 @@ function validateRequest({
   return null;
 }
 
-function* fetchDrafts(
-  kind: DraftKind,
-  request: DraftRequest,
-): SagaGenerator<void> {
+function* fetchDrafts({
+  callerId,
+  kind,
+  request,
+}: DraftsRequestedPayload): SagaGenerator<void> {
   const validationMessage = validateRequest(request);
   if (validationMessage !== null) {
-    yield* put(draftsFailed({ kind, message: validationMessage }));
+    yield* put(draftsFailed({ callerId, message: validationMessage }));
     return;
   }
   try {
     const result = yield* callAiService((http, signal) =>
       generateDrafts(http, kind, request, signal),
     );
-    yield* put(draftsReceived({ kind, result }));
+    yield* put(draftsReceived({ callerId, result }));
   } catch (error) {
-    yield* put(draftsFailed({ kind, message: describeAiError(error).message }));
+    yield* put(
+      draftsFailed({ callerId, message: describeAiError(error).message }),
+    );
   }
 }
 
-/** Serves the four text features. Each has at most one request in flight. */
+/** Serves the four text features. A caller has at most one request in flight. */
 export function* draftsSaga(): SagaGenerator<void> {
-  yield* takeEvery(draftsRequested, function* ({ payload: { kind, request } }) {
+  yield* takeEvery(draftsRequested, function* ({ payload }) {
     yield* race([
-      call(fetchDrafts, kind, request),
+      call(fetchDrafts, payload),
       take(
         (action: Action) =>
-          isInterruption(action) && action.payload.kind === kind,
+          isInterruption(action) &&
+          action.payload.callerId === payload.callerId,
       ),
     ]);
   });

@@ -12,47 +12,60 @@ export interface DraftState {
   errorMessage: string | null;
 }
 
-const IDLE_STATE: DraftState = {
+export const IDLE_DRAFT_STATE: DraftState = {
   isLoading: false,
   result: null,
   errorMessage: null,
 };
 
-const initialState: Record<DraftKind, DraftState> = {
-  reply: IDLE_STATE,
-  template: IDLE_STATE,
-  improve: IDLE_STATE,
-  translate: IDLE_STATE,
-};
+interface Caller {
+  /** Identifies a mounted component, so that no other one sees its drafts. */
+  callerId: string;
+}
 
-type DraftAction<Fields = unknown> = PayloadAction<
-  { kind: DraftKind } & Fields
->;
+export interface DraftsRequestedPayload extends Caller {
+  kind: DraftKind;
+  /** Only the saga reads it: the user's text is not stored. */
+  request: DraftRequest;
+}
+
+type DraftsState = Record<Caller['callerId'], DraftState>;
+
+const initialState: DraftsState = {};
+
+function updateCaller(
+  state: DraftsState,
+  { callerId }: Caller,
+  changes: Partial<DraftState>,
+): void {
+  const result = state[callerId]?.result ?? null;
+  state[callerId] = { ...IDLE_DRAFT_STATE, result, ...changes };
+}
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    /** Only the saga reads `request`: the user's text is not stored. */
-    draftsRequested(
+    draftsRequested(state, { payload }: PayloadAction<DraftsRequestedPayload>) {
+      updateCaller(state, payload, { isLoading: true });
+    },
+    draftsReceived(
       state,
-      { payload }: DraftAction<{ request: DraftRequest }>,
+      { payload }: PayloadAction<Caller & { result: DraftResult }>,
     ) {
-      state[payload.kind].isLoading = true;
-      state[payload.kind].errorMessage = null;
+      updateCaller(state, payload, { result: payload.result });
     },
-    draftsReceived(state, { payload }: DraftAction<{ result: DraftResult }>) {
-      state[payload.kind] = { ...IDLE_STATE, result: payload.result };
+    draftsFailed(
+      state,
+      { payload }: PayloadAction<Caller & { message: string }>,
+    ) {
+      updateCaller(state, payload, { errorMessage: payload.message });
     },
-    draftsFailed(state, { payload }: DraftAction<{ message: string }>) {
-      state[payload.kind].isLoading = false;
-      state[payload.kind].errorMessage = payload.message;
+    draftsCancelled(state, { payload }: PayloadAction<Caller>) {
+      updateCaller(state, payload, { isLoading: false });
     },
-    draftsCancelled(state, { payload }: DraftAction) {
-      state[payload.kind].isLoading = false;
-    },
-    draftsCleared(state, { payload }: DraftAction) {
-      state[payload.kind] = IDLE_STATE;
+    draftsCleared(state, { payload }: PayloadAction<Caller>) {
+      delete state[payload.callerId];
     },
   },
 });

@@ -1,0 +1,121 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  WritingChips,
+  type WritingOptionName,
+} from '../../../components/ai/WritingChips';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { Notice } from '../../../components/ui/Notice';
+import { spacing } from '../../../constants/layout';
+import {
+  MAX_AI_INPUT_LENGTH,
+  MAX_INSTRUCTION_LENGTH,
+} from '../../../constants/limits';
+import type { TextBuffer } from '../../input/TextBuffer';
+import { usePanelLayout } from '../../KeyboardContext';
+import { useBufferText } from '../../panelState';
+import { MessageInput } from '../shared/MessageInput';
+import { PanelFrame } from '../shared/PanelFrame';
+import { ReplyOptionPicker } from './ReplyOptionPicker';
+import { CHIP_LANGUAGE_OPTIONS, type ReplyOptions } from './replyOptions';
+
+interface Props {
+  messageBuffer: TextBuffer;
+  instructionBuffer: TextBuffer;
+  options: ReplyOptions;
+  errorMessage: string | null;
+  onChangeOptions: (changes: Partial<ReplyOptions>) => void;
+  onGenerate: () => void;
+}
+
+export function ReplyComposer({
+  messageBuffer,
+  instructionBuffer,
+  options,
+  errorMessage,
+  onChangeOptions,
+  onGenerate,
+}: Props): ReactNode {
+  const { isCompact } = usePanelLayout();
+  const hasMessage = useBufferText(messageBuffer).trim() !== '';
+  const instruction = useBufferText(instructionBuffer).trim();
+  const [editedOption, setEditedOption] = useState<
+    WritingOptionName | 'instruction' | null
+  >(null);
+
+  if (editedOption === 'instruction') {
+    return (
+      <PanelFrame key="instruction">
+        <MessageInput
+          buffer={instructionBuffer}
+          label="Instruction"
+          placeholder="For example: offer a replacement, no refund"
+          maxLength={MAX_INSTRUCTION_LENGTH}
+          autoFocus
+          onDone={() => setEditedOption(null)}
+        />
+      </PanelFrame>
+    );
+  }
+  if (editedOption !== null) {
+    return (
+      <ReplyOptionPicker
+        name={editedOption}
+        options={options}
+        onSelect={changes => {
+          onChangeOptions(changes);
+          setEditedOption(null);
+        }}
+        onBack={() => setEditedOption(null)}
+      />
+    );
+  }
+  return (
+    <PanelFrame
+      controls={
+        !isCompact && (
+          <>
+            {errorMessage !== null && (
+              <Notice message={errorMessage} style={styles.notice} />
+            )}
+            <WritingChips
+              {...options}
+              languageOptions={CHIP_LANGUAGE_OPTIONS}
+              onOpenPicker={setEditedOption}
+            />
+            <Button
+              label="Generate"
+              icon={Sparkles}
+              isDisabled={!hasMessage}
+              onPress={onGenerate}
+            />
+          </>
+        )
+      }
+    >
+      <MessageInput
+        buffer={messageBuffer}
+        label="Message to answer"
+        placeholder="Paste or type the message you are answering"
+        maxLength={MAX_AI_INPUT_LENGTH}
+      >
+        <Chip
+          label={instruction || 'Instruction'}
+          aria-label={
+            instruction ? `Instruction: ${instruction}` : 'Add instruction'
+          }
+          icon={PencilLine}
+          isTinted={instruction !== ''}
+          onPress={() => setEditedOption('instruction')}
+        />
+      </MessageInput>
+    </PanelFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { OptionRow } from '../../../components/ui/OptionRow';
+import type { Option } from '../../../constants/options';
+import { PanelFrame } from './PanelFrame';
+import { PanelHeader } from './PanelHeader';
+import { PanelScrollView } from './PanelScrollView';
+
+interface Props<Value extends string> {
+  title: string;
+  options: readonly (Option<Value> & {
+    description?: string;
+    icon?: LucideIcon;
+  })[];
+  value: Value;
+  onSelect: (value: Value) => void;
+  onBack: () => void;
+}
+
+/** Takes the place of the panel: a bottom sheet needs an Activity. */
+export function OptionPicker<Value extends string>({
+  title,
+  options,
+  value: selectedValue,
+  onSelect,
+  onBack,
+}: Props<Value>): ReactNode {
+  return (
+    <PanelFrame header={<PanelHeader title={title} onBack={onBack} />}>
+      <PanelScrollView>
+        <View role="radiogroup" aria-label={title}>
+          <ListGroup>
+            {options.map(({ value, ...rowProps }) => (
+              <OptionRow
+                key={value}
+                {...rowProps}
+                isSelected={value === selectedValue}
+                onPress={() => onSelect(value)}
+              />
+            ))}
+          </ListGroup>
+        </View>
+      </PanelScrollView>
+    </PanelFrame>
+  );
+}
