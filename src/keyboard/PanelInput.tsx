@@ -1,0 +1,64 @@
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import type { Capitalization, EnterAction } from './input/fieldTraits';
+import { useKeyboard, useKeyboardState } from './KeyboardContext';
+import { InputBox, type InputBoxProps } from './textInput/InputBox';
+
+interface Props extends InputBoxProps {
+  autoFocus?: boolean;
+  capitalization?: Capitalization;
+  /** By default a newline in a multi-line input, and otherwise Done. */
+  enterAction?: EnterAction;
+  /** By default Enter's action removes the focus. */
+  onSubmit?: () => void;
+}
+
+/** A panel's text input. While it has focus, the keys type into its buffer. */
+export function PanelInput({
+  isMultiline = false,
+  autoFocus = false,
+  capitalization = isMultiline ? 'sentences' : 'none',
+  enterAction = isMultiline ? 'newline' : 'done',
+  onSubmit,
+  ...boxProps
+}: Props): ReactNode {
+  const { buffer } = boxProps;
+  const keyboard = useKeyboard();
+  const isFocused = useKeyboardState(state => state.focusedInput === buffer);
+
+  useLayoutEffect(() => {
+    buffer.setOptions({
+      isMultiline,
+      capitalization,
+      enterAction,
+      onSubmit: onSubmit ?? (() => keyboard.blurInput()),
+    });
+  }, [keyboard, buffer, isMultiline, capitalization, enterAction, onSubmit]);
+
+  useEffect(() => {
+    keyboard.typing.refreshTraits();
+  }, [keyboard, enterAction]);
+
+  useLayoutEffect(() => {
+    if (autoFocus) {
+      keyboard.focusInput(buffer);
+    }
+  }, [keyboard, buffer, autoFocus]);
+
+  useLayoutEffect(
+    () => () => {
+      if (keyboard.state.get().focusedInput === buffer) {
+        keyboard.blurInput();
+      }
+    },
+    [keyboard, buffer],
+  );
+
+  return (
+    <InputBox
+      {...boxProps}
+      isMultiline={isMultiline}
+      isFocused={isFocused}
+      onFocus={() => keyboard.focusInput(buffer)}
+    />
+  );
+}

@@ -1,0 +1,194 @@
+import type { KeyboardLanguage } from '../../constants/languages';
+import { applyShift, shouldCapitalize } from './capitalization';
+import { UNKNOWN_FIELD_TRAITS, type FieldTraits } from './fieldTraits';
+import {
+  createGeometry,
+  type KeyGeometry,
+  type Point,
+  type Size,
+} from './geometry';
+import { createLayout, type KeyDefinition, type KeyPage } from './layouts';
+import { ShiftState } from './ShiftState';
+import { StateContainer } from './StateContainer';
+import {
+  SuggestionController,
+  type SuggestionSources,
+} from './SuggestionController';
+import type { CursorDirection, TextTarget } from './TextTarget';
+
+const DOUBLE_SPACE_MS = 700;
+const WORD_AND_SPACE = /[\p{L}\p{M}\p{N}%)"'”’] $/u;
+/** Letters follow these, so they close a symbol page. */
+const TEXTS_BEFORE_LETTERS = [' ', "'", '\n'];
+
+export interface TypingState {
+  language: KeyboardLanguage;
+  traits: FieldTraits;
+  page: KeyPage;
+  geometry: KeyGeometry;
+}
+
+/** The effects of keys that do not edit text. */
+export interface TypingCallbacks {
+  onEdit(): void;
+  onOpenEmojiPicker(): void;
+  onSwitchKeyboard(): void;
+}
+
+/** Turns key presses into edits of the current `TextTarget`. */
+export class TypingController {
+  readonly state = new StateContainer<TypingState>({
+    language: 'en',
+    traits: UNKNOWN_FIELD_TRAITS,
+    page: 'letters',
+    geometry: { width: 0, height: 0, keys: [] },
+  });
+  readonly shift = new ShiftState();
+  readonly suggestions = new SuggestionController();
+
+  private target: TextTarget | null = null;
+  private unsubscribeFromTarget?: () => void;
+  private size: Size = { width: 0, height: 0 };
+  private lastSpaceTime = -Infinity;
+
+  constructor(private readonly callbacks: TypingCallbacks) {}
+
+  setTarget(target: TextTarget | null, sources: SuggestionSources): void {
+    this.unsubscribeFromTarget?.();
+    this.target = target;
+    this.unsubscribeFromTarget = target?.subscribe(() => this.updateShift());
+    this.lastSpaceTime = -Infinity;
+    this.suggestions.setSources(sources);
+    this.shift.reset();
+    this.updateShift();
+    this.updateLayout({
+      traits: target?.traits ?? UNKNOWN_FIELD_TRAITS,
+      page: 'letters',
+    });
+  }
+
+  /** Reads the target's traits again, after they changed. */
+  refreshTraits(): void {
+    if (this.target !== null) {
+      this.updateLayout({ traits: this.target.traits });
+    }
+  }
+
+  setSize(size: Size): void {
+    this.size = size;
+    this.updateLayout({});
+  }
+
+  setLanguage(language: KeyboardLanguage): void {
+    this.updateLayout({ language });
+  }
+
+  setPage(page: KeyPage): void {
+    if (page !== this.state.get().page) {
+      this.updateLayout({ page });
+    }
+  }
+
+  /** Performs a whole key press. `touch` is where the finger came down. */
+  activateKey(key: KeyDefinition, touch: Point | null = null): void {
+    switch (key.type) {
+      case 'character':
+        return this.typeCharacter(key.text, touch);
+      case 'space':
+        return this.typeSpace();
+      case 'backspace':
+        return this.editTarget(target =>
+          this.suggestions.deleteBackward(target),
+        );
+      case 'enter':
+        return this.performEnter();
+      case 'shift':
+        this.shift.press();
+        return this.shift.release();
+      case 'page':
+        return this.setPage(key.page);
+      case 'emoji':
+        return this.callbacks.onOpenEmojiPicker();
+      case 'switchKeyboard':
+        return this.callbacks.onSwitchKeyboard();
+    }
+  }
+
+  typeCharacter(text: string, touch: Point | null = null): void {
+    const isLetterPage = this.state.get().page === 'letters';
+    this.typeText(
+      isLetterPage && this.shift.isActive ? applyShift(text) : text,
+      isLetterPage ? touch : null,
+    );
+  }
+
+  moveCursor(direction: CursorDirection): void {
+    this.suggestions.reset();
+    this.editTarget(target => target.moveCursor(direction));
+  }
+
+  selectSuggestion(word: string): void {
+    this.editTarget(target => this.suggestions.selectWord(target, word));
+  }
+
+  private typeText(text: string, touch: Point | null): void {
+    this.editTarget(target => this.suggestions.typeText(target, text, touch));
+    if (TEXTS_BEFORE_LETTERS.includes(text)) {
+      this.setPage('letters');
+    }
+  }
+
+  private typeSpace(): void {
+    const { variant, isPassword } = this.state.get().traits;
+    const isDoubleSpace =
+      variant === 'text' &&
+      !isPassword &&
+      Date.now() - this.lastSpaceTime <= DOUBLE_SPACE_MS &&
+      WORD_AND_SPACE.test(this.target?.getText()?.before ?? '');
+    if (isDoubleSpace) {
+      this.suggestions.reset();
+      this.editTarget(target => target.replaceBeforeCursor(' ', '. '));
+    } else {
+      this.typeText(' ', null);
+      this.lastSpaceTime = Date.now();
+    }
+  }
+
+  private performEnter(): void {
+    const { enterAction, allowsSuggestions } = this.state.get().traits;
+    if (enterAction === 'newline' && allowsSuggestions) {
+      this.typeText('\n', null);
+    } else {
+      // No correction before an action: a sent message cannot be reverted.
+      this.suggestions.reset();
+      this.editTarget(target => target.performEnter());
+      this.setPage('letters');
+    }
+  }
+
+  private editTarget(edit: (target: TextTarget) => void): void {
+    if (this.target !== null) {
+      this.lastSpaceTime = -Infinity;
+      edit(this.target);
+      this.callbacks.onEdit();
+    }
+  }
+
+  private updateShift(): void {
+    const text = this.target?.getText();
+    const capitalization = this.target?.traits.capitalization ?? 'none';
+    this.shift.handleTextChange(
+      text ? shouldCapitalize(capitalization, text.before) : false,
+    );
+  }
+
+  private updateLayout(changes: Partial<TypingState>): void {
+    const { language, traits, page } = { ...this.state.get(), ...changes };
+    const layout = createLayout(language, traits.variant, page);
+    const geometry = createGeometry(layout, this.size);
+    if (page === 'letters') {
+      this.suggestions.setLetterGeometry(geometry);
+    }
+    this.state.update({ ...changes, geometry });
+  }
+}

@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { radii, spacing } from '../../constants/layout';
+import { useTheme } from '../../theme/ThemeContext';
+
+/** The toolbar has a fixed height and six actions, which larger text would push out. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
+interface Props {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  /** Draws the label next to the icon, in a tinted pill. */
+  isHighlighted?: boolean;
+  isExpanded?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  isHighlighted = false,
+  isExpanded,
+  isDisabled = false,
+}: Props): ReactNode {
+  const { colors, outline } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-expanded={isExpanded}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, !isHighlighted && styles.iconButton]}
+    >
+      {isHighlighted ? (
+        <View
+          style={[
+            styles.pill,
+            outline,
+            { backgroundColor: colors.primaryTint },
+          ]}
+        >
+          <Icon icon={icon} size="md" color="primary" />
+          <AppText
+            size="small"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+        </View>
+      ) : (
+        <Icon icon={icon} size="lg" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  // Next to a pill on a 320 dp screen, the icons share what is left.
+  iconButton: { flex: 1, minWidth: 0 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    height: 36,
+    paddingLeft: 10,
+    paddingRight: 14,
+    borderRadius: radii.pill,
+  },
+});
