@@ -37,7 +37,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'build/', 'server/', '*.generated.ts'],
+  ignorePatterns: ['/android/', '/build/', '/server/', '*.generated.ts'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     curly: 'error',

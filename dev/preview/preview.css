@@ -25,7 +25,12 @@ body {
     sans-serif;
 }
 
+/* The window must not scroll: react-native-web measures views against the viewport. */
 .page {
+  position: relative;
+  box-sizing: border-box;
+  height: 100vh;
+  overflow: auto;
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
