@@ -16,7 +16,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
-_MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 _MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
 
@@ -40,7 +40,7 @@ def _validate_text(value: str) -> str:
 
 
 def _convert_to_utc(value: datetime) -> datetime:
-    if not _MIN_TIMESTAMP <= value < _MAX_TIMESTAMP:
+    if not MIN_TIMESTAMP <= value < _MAX_TIMESTAMP:
         raise ValueError("year must be between 1970 and 9998")
     return value.astimezone(UTC)
 

@@ -1,17 +1,17 @@
 """The state of one write transaction: the locked company and the records that it touches."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import select
 
 from replydeck.accounts.models import Company, Preferences, User
 from replydeck.clock import get_current_time
 from replydeck.extensions import db
+from replydeck.sync.bulk import match_ids, upsert_rows
 from replydeck.sync.changes import Change, VersionedChange
 from replydeck.sync.models import ChangeOutcome
 from replydeck.templates.models import Category, Favorite, LibraryRecord, Scope, Template
@@ -29,12 +29,7 @@ def lock_company(company_id: UUID) -> Company:
     )
 
 
-def match_ids(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like `column.in_(ids)`, but with one parameter: PostgreSQL allows at most 65,535."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
-
-
-def get_record_ids(changes: Sequence[Change], *record_types: str) -> set[UUID]:
+def _get_record_ids(changes: Sequence[Change], *record_types: str) -> set[UUID]:
     return {change.id for change in changes if change.record_type in record_types and change.id}
 
 
@@ -49,21 +44,26 @@ class Batch:
         # The company and users whose apps are notified after the commit.
         self.room_ids: set[UUID] = set()
         self._changes = changes
-        self._last_changed_at = max(company.last_changed_at, self.now)
+        self._changed_templates: dict[UUID, Template] = {}
+        self._last_changed_at = company.last_changed_at
 
     @cached_property
     def templates(self) -> dict[UUID, Template]:
         """The templates that the changes name, including other users' personal ones."""
-        ids = get_record_ids(self._changes, "template", "favorite")
+        ids = _get_record_ids(self._changes, "template", "favorite")
         query = select(Template).where(
             Template.company_id == self.company.id, match_ids(Template.id, ids)
         )
-        return {template.id: template for template in db.session.scalars(query)}
+        templates = {template.id: template for template in db.session.scalars(query)}
+        # `flush` writes templates in one statement; the session would send one for each.
+        for template in templates.values():
+            db.session.expunge(template)
+        return templates
 
     @cached_property
     def categories(self) -> dict[UUID, Category]:
         """All visible categories, plus those that the changes name."""
-        is_named = match_ids(Category.id, get_record_ids(self._changes, "category"))
+        is_named = match_ids(Category.id, _get_record_ids(self._changes, "category"))
         is_visible = Category.is_visible_to(self.company.id, self.user_id) & ~Category.deleted
         query = select(Category).where(
             Category.company_id == self.company.id, is_visible | is_named
@@ -78,7 +78,7 @@ class Batch:
     @cached_property
     def favorites(self) -> dict[UUID, dict[UUID | None, Favorite]]:
         """All users' favorites of the named templates, by template id and then user id."""
-        ids = get_record_ids(self._changes, "template", "favorite")
+        ids = _get_record_ids(self._changes, "template", "favorite")
         query = select(Favorite).where(
             Favorite.company_id == self.company.id, match_ids(Favorite.template_id, ids)
         )
@@ -122,13 +122,22 @@ class Batch:
 
     def mark_changed(self, record: SyncedRecord) -> None:
         """Append `record` to the company's change sequence, which pulls page through."""
-        self._last_changed_at += _CHANGE_STEP
-        record.changed_at = self.company.last_changed_at = self._last_changed_at
+        self._last_changed_at = max(self._last_changed_at + _CHANGE_STEP, self.now)
+        record.changed_at = self._last_changed_at
         if isinstance(record, LibraryRecord):
             self.room_ids.add(record.owner_user_id or self.company.id)
         else:
             self.room_ids.add(record.user_id)
-        db.session.add(record)
+        if isinstance(record, Template):
+            self._changed_templates[record.id] = record
+        else:
+            db.session.add(record)
+
+    def flush(self) -> None:
+        self.company.last_changed_at = self._last_changed_at
+        db.session.flush()
+        upsert_rows(Template, [vars(template) for template in self._changed_templates.values()])
+        self._changed_templates.clear()
 
     def _clamp_time(self, updated_at: datetime) -> datetime:
         time = min(updated_at, self.now)

@@ -59,7 +59,7 @@ def delete_category(batch: Batch, change: CategoryDelete) -> Resolution:
     outcome = batch.resolve_conflict(change, category)
     if outcome is ChangeOutcome.CONFLICT_LOST:
         return Resolution(outcome)
-    if _has_contents(category):
+    if _has_contents(batch, category):
         return reject_change(RejectionCode.CATEGORY_NOT_EMPTY)
 
     batch.category_counts[category.owner_user_id] -= 1
@@ -100,9 +100,9 @@ def _set_name(category: Category, name: str) -> None:
     category.name_key = get_name_key(name)
 
 
-def _has_contents(category: Category) -> bool:
+def _has_contents(batch: Batch, category: Category) -> bool:
     """Tombstones have no category and no parent, so any referring row is a live one."""
-    db.session.flush()
+    batch.flush()
     has_templates = exists().where(
         Template.company_id == category.company_id, Template.category_id == category.id
     )

@@ -1,10 +1,14 @@
-"""Pages through the records that a user can see, in `changed_at` order."""
+"""Pages through the records that a user can see, in `changed_at` order.
 
-from collections.abc import Sequence
-from datetime import datetime
+PostgreSQL renders the records as JSON, because building Python objects for them takes several
+times as long as the query. The record schemas still decide the fields and their names.
+"""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, select
+from sqlalchemy import ColumnElement, DateTime, ScalarSelect, Text, cast, func, select
 
 from replydeck.accounts.models import Preferences, User
 from replydeck.accounts.schemas import Account
@@ -16,7 +20,7 @@ from replydeck.sync.schemas import (
     CategoryRecord,
     FavoriteRecord,
     PreferencesRecord,
-    PullResponse,
+    PullStatus,
     TemplateRecord,
 )
 from replydeck.templates.models import Category, Favorite, Template
@@ -24,61 +28,79 @@ from replydeck.templates.models import Category, Favorite, Template
 # The maximum number of records of each type in one response.
 PAGE_SIZE = 2000
 
+# The SQL equivalent of the `Timestamp` field type.
+_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
-def pull_changes(user: User, since: datetime | None) -> PullResponse:
-    if since is not None and since >= user.company.last_changed_at:
-        return _build_page(user, {})
 
-    user_id = user.id
+@dataclass(frozen=True)
+class _RecordSource:
+    model: type[SyncedRecord]
+    schema: type[ApiModel]
+    is_visible: ColumnElement[bool]
+
+    def select_page_end(self, since: datetime) -> ScalarSelect[Any]:
+        """The `changed_at` of the record that fills a page, or NULL if there are fewer."""
+        changed_at = self.model.changed_at
+        query = select(changed_at).where(self.is_visible, changed_at > since).order_by(changed_at)
+        return query.offset(PAGE_SIZE - 1).limit(1).scalar_subquery()
+
+    def select_json(self, since: datetime, cursor: datetime) -> ScalarSelect[Any]:
+        """The records as comma-separated JSON objects, or NULL if there are none."""
+        changed_at = self.model.changed_at
+        columns = [
+            _format_column(getattr(self.model, name)).label(field.alias)
+            for name, field in self.schema.model_fields.items()
+        ]
+        query = select(*columns).where(self.is_visible, changed_at > since, changed_at <= cursor)
+        rows = query.order_by(changed_at).subquery()
+        row_json = cast(func.row_to_json(rows.table_valued()), Text)
+        return select(func.string_agg(row_json, ",")).select_from(rows).scalar_subquery()
+
+
+def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    if isinstance(column.type, DateTime):
+        return func.to_char(func.timezone("UTC", column), _TIMESTAMP_FORMAT)
+    return column
+
+
+def pull_changes(user: User, since: datetime) -> str:
+    """Return the JSON of a `PullResponse`."""
+    if since >= user.company.last_changed_at:
+        return _render_page(user, user.company.last_changed_at)
+
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    user = require_access(db.session.get(User, user_id))
-    visible_categories = Category.is_visible_to(user.company_id, user_id)
-    visible_templates = Template.is_visible_to(user.company_id, user_id)
-    return _build_page(
-        user,
-        {
-            "categories": _select_changed(Category, CategoryRecord, visible_categories, since),
-            "templates": _select_changed(Template, TemplateRecord, visible_templates, since),
-            "favorites": _select_changed(
-                Favorite, FavoriteRecord, Favorite.user_id == user_id, since
-            ),
-            "preferences": _select_changed(
-                Preferences, PreferencesRecord, Preferences.user_id == user_id, since
-            ),
-        },
+    user = require_access(db.session.get(User, user.id))
+    sources = (
+        _RecordSource(Category, CategoryRecord, Category.is_visible_to(user.company_id, user.id)),
+        _RecordSource(Template, TemplateRecord, Template.is_visible_to(user.company_id, user.id)),
+        _RecordSource(Favorite, FavoriteRecord, Favorite.user_id == user.id),
+        _RecordSource(Preferences, PreferencesRecord, Preferences.user_id == user.id),
     )
+    # LEAST ignores NULL, so the page ends where the first record type fills up.
+    page_ends = [source.select_page_end(since) for source in sources]
+    cursor = db.session.execute(
+        select(func.least(user.company.last_changed_at, *page_ends))
+    ).scalar_one()
+    records_json = select(*(source.select_json(since, cursor) for source in sources))
+    return _render_page(user, cursor, *db.session.execute(records_json).one())
 
 
-def _select_changed(
-    model: type[SyncedRecord],
-    schema: type[ApiModel],
-    is_visible: ColumnElement[bool],
-    since: datetime | None,
-) -> Sequence[RowMapping]:
-    columns = [getattr(model, name) for name in schema.model_fields]
-    query = select(*columns, model.changed_at).where(is_visible)
-    if since is not None:
-        query = query.where(model.changed_at > since)
-    return db.session.execute(query.order_by(model.changed_at).limit(PAGE_SIZE)).mappings().all()
-
-
-def _build_page(user: User, rows_by_type: dict[str, Sequence[RowMapping]]) -> PullResponse:
-    # A full list can have more rows after its last, so the page ends there for every type.
-    cursor = min(
-        (rows[-1]["changed_at"] for rows in rows_by_type.values() if len(rows) == PAGE_SIZE),
-        default=user.company.last_changed_at,
-    )
-
-    def get_rows(record_type: str) -> list[Any]:
-        return [row for row in rows_by_type.get(record_type, []) if row["changed_at"] <= cursor]
-
-    return PullResponse(
-        categories=get_rows("categories"),
-        templates=get_rows("templates"),
-        favorites=get_rows("favorites"),
-        preferences=next(iter(get_rows("preferences")), None),
+def _render_page(
+    user: User,
+    cursor: datetime,
+    categories: str | None = None,
+    templates: str | None = None,
+    favorites: str | None = None,
+    preferences: str | None = None,
+) -> str:
+    status = PullStatus(
         account=Account.from_user(user),
-        cursor=cursor,
+        cursor=cursor.astimezone(UTC),
         has_more=cursor < user.company.last_changed_at,
         sync_epoch=user.company.sync_epoch,
+    )
+    return (
+        f'{{"categories":[{categories or ""}],"templates":[{templates or ""}],'
+        f'"favorites":[{favorites or ""}],"preferences":{preferences or "null"},'
+        f"{status.model_dump_json(by_alias=True).removeprefix('{')}"
     )

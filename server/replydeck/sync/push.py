@@ -1,15 +1,17 @@
 """A device's push: permissions, replay detection and results around the shared write path."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from replydeck.accounts.models import Role, User
 from replydeck.auth.sessions import require_access
 from replydeck.errors import ApiError
 from replydeck.extensions import db
-from replydeck.sync.batch import Batch, match_ids
+from replydeck.sync.batch import Batch
+from replydeck.sync.bulk import match_ids, upsert_rows
 from replydeck.sync.changes import CategoryUpsert, Change, InvalidChange, TemplateUpsert
 from replydeck.sync.models import ChangeReceipt, RejectionCode
 from replydeck.sync.resolution import Resolution, reject_change
@@ -62,8 +64,7 @@ def _save_receipts(batch: Batch, resolutions: dict[UUID, Resolution]) -> None:
         }
         for change_id, resolution in resolutions.items()
     ]
-    if receipts:
-        db.session.execute(insert(ChangeReceipt).execution_options(render_nulls=True), receipts)
+    upsert_rows(ChangeReceipt, receipts)
 
 
 def _require_permissions(batch: Batch, user: User, changes: Sequence[Change]) -> None:
@@ -110,16 +111,13 @@ def _get_visible_record(batch: Batch, change: Change) -> object:
 
 
 def _build_result(batch: Batch, change: Change, resolution: Resolution) -> ChangeResult:
-    record = _get_visible_record(batch, change)
-    return ChangeResult.model_validate(
-        {
-            "change_id": change.change_id,
-            "outcome": resolution.outcome,
-            "code": resolution.code,
-            "applied_updated_at": resolution.applied_updated_at,
-            **{
-                record_type: record if record_type == change.record_type else None
-                for record_type in ("template", "category", "favorite", "preferences")
-            },
-        }
+    records: dict[str, Any] = dict.fromkeys(("template", "category", "favorite", "preferences"))
+    if record := _get_visible_record(batch, change):
+        records[change.record_type] = record
+    return ChangeResult(
+        change_id=change.change_id,
+        outcome=resolution.outcome,
+        code=resolution.code,
+        applied_updated_at=resolution.applied_updated_at,
+        **records,
     )

@@ -1,7 +1,8 @@
 from apiflask import APIBlueprint
-from flask import request
+from flask import Response, request
 
 from replydeck.auth.sessions import get_current_user, token_auth
+from replydeck.schemas import MIN_TIMESTAMP
 from replydeck.sync.pull import pull_changes
 from replydeck.sync.push import push_changes
 from replydeck.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -21,9 +22,10 @@ def raise_body_limit() -> None:
 @blueprint.auth_required(token_auth)
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
-def pull(query_data: PullQuery) -> PullResponse:
+def pull(query_data: PullQuery) -> Response:
     """Return one page of the records that changed after `since`, including tombstones."""
-    return pull_changes(get_current_user(), query_data.since)
+    page = pull_changes(get_current_user(), query_data.since or MIN_TIMESTAMP)
+    return Response(page, mimetype="application/json")
 
 
 @blueprint.post("")

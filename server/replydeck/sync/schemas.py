@@ -60,15 +60,18 @@ class PullQuery(ApiModel):
     since: InputTimestamp | None = Field(default=None, description="The previous `cursor`.")
 
 
-class PullResponse(ApiModel):
-    categories: list[CategoryRecord]
-    templates: list[TemplateRecord]
-    favorites: list[FavoriteRecord]
-    preferences: PreferencesRecord | None
+class PullStatus(ApiModel):
     account: Account
     cursor: AwareDatetime = Field(description="Has microseconds: send it back unparsed.")
     has_more: bool
     sync_epoch: UUID
+
+
+class PullResponse(PullStatus):
+    categories: list[CategoryRecord]
+    templates: list[TemplateRecord]
+    favorites: list[FavoriteRecord]
+    preferences: PreferencesRecord | None
 
 
 class PushRequest(ApiModel):

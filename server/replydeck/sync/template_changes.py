@@ -105,6 +105,7 @@ def _save_conflicted_copy(
         body=original.body,
         source=original.source,
         author_user_id=owner_id,
+        deleted=False,
     )
     batch.write_version(copy, batch.now)
     copy.created_at = copy.text_updated_at = copy.updated_at

@@ -53,7 +53,7 @@ class LibraryWriter:
         with db.session.no_autoflush:
             resolutions = [_apply_change(batch, change) for change in changes]
             number_duplicate_names(batch)
-        db.session.flush()
+        batch.flush()
         self._room_ids |= batch.room_ids
         return resolutions
 
