@@ -1,6 +1,9 @@
 /** The focused field, with the values of Android's `EditorInfo` as they are. */
 export interface EditorState {
-  /** Changes whenever input starts. A command that carries another id is dropped. */
+  /**
+   * Changes when the keyboard is shown or the focus moves to another view, but not
+   * when the same view restarts input. A command that carries another id is dropped.
+   */
   sessionId: number;
   packageName: string;
   inputType: number;
