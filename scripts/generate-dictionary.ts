@@ -33,7 +33,7 @@ function renderFiles(): Map<string, string> {
     const json = `${JSON.stringify(data, null, '\t')}\n`;
     if (Buffer.byteLength(json) > MAX_DICTIONARY_BYTES) {
       throw new Error(
-        `${language.code}.json has ${Buffer.byteLength(json)} bytes; the limit is ${MAX_DICTIONARY_BYTES}. Lower maxBigramCount or raise minCount.`,
+        `${language.code}.json has ${Buffer.byteLength(json)} bytes; the limit is ${MAX_DICTIONARY_BYTES}. Raise minCount or remove a spelling list.`,
       );
     }
     files.set(`${language.code}.json`, json);

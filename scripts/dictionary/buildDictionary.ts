@@ -2,11 +2,9 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import sum from 'lodash/sum';
 import {
-  COST_STEP,
   encodeWords,
   type DictionaryData,
 } from '../../src/keyboard/autocorrect/dictionaryFormat';
-import { buildBigramLines } from './buildBigramLines';
 import {
   readRows,
   requireModule,
@@ -15,6 +13,7 @@ import {
 
 /** The app decodes one block per task. */
 const WORDS_PER_BLOCK = 400;
+const COST_STEP = 0.25;
 const WORD = /^\p{Ll}[\p{Ll}']*$/u;
 /** Corpus words outside the spelling lists are mostly names, which are seldom meant in lower case. */
 const UNLISTED_WORD_WEIGHT = 0.25;
@@ -103,7 +102,6 @@ export function buildDictionary(
   return {
     wordBlocks: buildWordBlocks(costs),
     prefixCount: countPrefixes([...costs.keys()]),
-    bigramLines: buildBigramLines(sources, counts),
     capitalizedWords: [...sources.frequencies.keys()].filter(
       word => word !== word.toLowerCase(),
     ),

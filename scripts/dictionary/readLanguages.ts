@@ -7,11 +7,6 @@ const LANGUAGES_DIRECTORY = 'scripts/dictionary/languages';
 interface SourceDefinition {
   /** Lines of `word count`. */
   wordCountFile: string;
-  /** Lines of `word word count`. */
-  bigramCountFile?: string;
-  /** How many times larger the bigram counts are than word counts of the same corpus. */
-  bigramCountScale?: number;
-  maxBigramCount?: number;
   /** A word with a lower count is kept only if a spelling list has it. */
   minCount: number;
   /** JSON arrays of words, and the count for a word that `wordCountFile` lacks. */

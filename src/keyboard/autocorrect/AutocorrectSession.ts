@@ -72,7 +72,7 @@ export class AutocorrectSession {
       dictionary,
       stem,
       letterCosts,
-      context,
+      context.recentWords,
     );
 
     const candidates = this.spellCandidates(

@@ -1,16 +1,5 @@
-import chunk from 'lodash/chunk';
-import {
-  decodeWords,
-  findBigramCost,
-  getBigramLineWord,
-  type DictionaryData,
-} from './dictionaryFormat';
+import { decodeWords, type DictionaryData } from './dictionaryFormat';
 import { WordTrie } from './WordTrie';
-
-/** What a previous word with listed followers adds to the cost of any other word. */
-export const UNLISTED_BIGRAM_COST = 1;
-
-const BIGRAM_LINES_PER_TASK = 1000;
 
 /** Lets pending touch events run. */
 function yieldToEventLoop(): Promise<void> {
@@ -25,7 +14,6 @@ export class Dictionary {
   readonly foreignWords: ReadonlySet<string>;
   private readonly suffixes: readonly string[];
   private readonly capitalizedWords: ReadonlyMap<string, string>;
-  private readonly bigramLines = new Map<string, string>();
 
   private constructor(data: DictionaryData) {
     this.trie = new WordTrie(data.prefixCount);
@@ -46,19 +34,7 @@ export class Dictionary {
       await yieldToEventLoop();
       decodeWords(words).forEach(word => dictionary.trie.addWord(word, cost));
     }
-    for (const lines of chunk(data.bigramLines, BIGRAM_LINES_PER_TASK)) {
-      await yieldToEventLoop();
-      lines.forEach(line =>
-        dictionary.bigramLines.set(getBigramLineWord(line), line),
-      );
-    }
     return dictionary;
-  }
-
-  /** Returns what `previousWord` adds to the cost of `word`. */
-  getBigramCost(previousWord: string | null, word: string): number {
-    const line = previousWord && this.bigramLines.get(previousWord);
-    return line ? (findBigramCost(line, word) ?? UNLISTED_BIGRAM_COST) : 0;
   }
 
   removeSuffix(word: string): string {

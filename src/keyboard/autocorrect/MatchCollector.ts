@@ -1,9 +1,9 @@
-/** A whole word that costs this much more than the best one cannot win, even in context. */
-const CORRECTION_BEAM_WIDTH = 5;
+/** A whole word that costs this much more than the best one hardly changes that one's probability. */
+const CORRECTION_BEAM_WIDTH = 3.5;
 /** A word that costs this much more than the best one is not worth showing. */
 const SUGGESTION_BEAM_WIDTH = 14;
-/** Enough for the bar after the previous word has reordered them. */
-const SUGGESTION_COUNT = 4;
+/** The typed word and two others. */
+const SUGGESTION_COUNT = 3;
 
 /** Collects what a search finds, and derives the costs at which it can prune. */
 export class MatchCollector {

@@ -1,7 +1,5 @@
 export interface WordContext {
   typedWord: string;
-  /** The normalized word before it, if only spaces separate the two. */
-  previousWord: string | null;
   /** The normalized words before it, oldest first. */
   recentWords: string[];
   isSentenceStart: boolean;
@@ -57,11 +55,8 @@ export function parseWordContext(
     titles.has(normalizeWord(previousToken.slice(0, -1)));
   const isSentenceStart =
     !followsTitle && SENTENCE_END.test(text.slice(0, -token.length));
-  const previousWord = parseWord(previousToken);
   return {
     typedWord,
-    previousWord:
-      previousWord && !isSentenceStart ? normalizeWord(previousWord) : null,
     recentWords: parseRecentWords(tokens),
     isSentenceStart,
   };

@@ -1,11 +1,6 @@
 import type { Dictionary } from './Dictionary';
-import {
-  getForeignLogOdds,
-  getForeignWordCost,
-  getUnknownWordCost,
-} from './languageModel';
+import { getLiteralCost, getUnknownWordCost } from './languageModel';
 import { MatchCollector } from './MatchCollector';
-import type { WordContext } from './parseWordContext';
 import { searchTrie } from './searchTrie';
 import { isNearMiss, type LetterCosts } from './touchModel';
 
@@ -16,36 +11,12 @@ export interface Ranking {
   isConfident: boolean;
 }
 
-interface RankedWord {
-  word: string;
-  cost: number;
-}
-
-/** Replacing a real word is the mistake that users mind most. */
-const KNOWN_WORD_BONUS = 1;
 const MIN_CORRECTION_PROBABILITY = 0.7;
 
-function compareCosts(first: RankedWord, second: RankedWord): number {
-  return first.cost - second.cost;
-}
-
-/** Returns the cost of the explanation that `word` was meant as it is. */
-function getLiteralCost(
-  dictionary: Dictionary,
-  word: string,
-  { previousWord, recentWords }: WordContext,
-): number {
-  const foreignLogOdds = getForeignLogOdds(dictionary, recentWords);
-  if (foreignLogOdds >= 0) {
-    return -Infinity;
-  }
-  return Math.min(
-    dictionary.trie.getWordCost(word) +
-      dictionary.getBigramCost(previousWord, word) -
-      KNOWN_WORD_BONUS,
-    getUnknownWordCost(word),
-    getForeignWordCost(dictionary, word) - foreignLogOdds,
-  );
+function sortByCost(matches: [string, number][]): string[] {
+  return matches
+    .sort((first, second) => first[1] - second[1])
+    .map(match => match[0]);
 }
 
 function getProbability(cost: number, allCosts: number[]): number {
@@ -53,43 +24,34 @@ function getProbability(cost: number, allCosts: number[]): number {
 }
 
 /**
- * Ranks the words that the normalized `word` may stand for with a noisy-channel
- * model: word frequency, the previous word and the touch positions.
+ * Ranks the words that the normalized `word` may stand for, with a noisy-channel
+ * model of word frequencies and touch positions.
  */
 export function rankWords(
   dictionary: Dictionary,
   word: string,
   letterCosts: readonly LetterCosts[],
-  context: WordContext,
+  recentWords: readonly string[],
 ): Ranking {
   const matches = new MatchCollector(getUnknownWordCost(word));
   searchTrie(dictionary.trie, word, letterCosts, matches);
-  matches.wholeWords.delete(word);
-
-  const rankInContext = (costs: Map<string, number>): RankedWord[] =>
-    Array.from(costs, ([match, cost]) => ({
-      word: match,
-      cost: cost + dictionary.getBigramCost(context.previousWord, match),
-    })).sort(compareCosts);
-  const wholeWords = rankInContext(matches.wholeWords);
-  const completions = rankInContext(matches.completions);
-
-  const [best] = wholeWords;
+  const { wholeWords, completions } = matches;
   const isKnownWord = dictionary.trie.getWordCost(word) < Infinity;
-  const isConfident =
-    best !== undefined &&
-    (!isKnownWord || isNearMiss(best.word, letterCosts)) &&
-    getProbability(best.cost, [
-      getLiteralCost(dictionary, word, context),
-      ...wholeWords.map(match => match.cost),
-    ]) >= MIN_CORRECTION_PROBABILITY;
+  wholeWords.delete(word);
+  completions.delete(word);
 
-  const words = [
-    ...(isConfident ? [best] : []),
-    ...[...wholeWords, ...completions].sort(compareCosts),
-  ].map(match => match.word);
+  const words = sortByCost([...wholeWords, ...completions]);
+  const [bestWord] = sortByCost([...wholeWords]);
+  const isConfident =
+    bestWord !== undefined &&
+    // A real word that was hit squarely stays, however rare it is.
+    (!isKnownWord || isNearMiss(bestWord, letterCosts)) &&
+    getProbability(wholeWords.get(bestWord)!, [
+      getLiteralCost(dictionary, word, recentWords),
+      ...wholeWords.values(),
+    ]) >= MIN_CORRECTION_PROBABILITY;
   return {
-    words: [...new Set(words)].filter(match => match !== word),
+    words: [...new Set(isConfident ? [bestWord, ...words] : words)],
     isConfident,
   };
 }
