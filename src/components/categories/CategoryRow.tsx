@@ -6,6 +6,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -29,10 +30,9 @@ export const CategoryRow = memo(function CategoryRow({
   isExpanded,
   icon = isExpanded ? FolderOpen : Folder,
 }: Props) {
-  const unit = templateCount === 1 ? 'template' : 'templates';
   return (
     <Touchable
-      aria-label={`${name}, ${templateCount} ${unit}`}
+      aria-label={`${name}, ${formatCount(templateCount, 'template')}`}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={[styles.row, { paddingStart: spacing.md + depth * spacing.lg }]}

@@ -9,6 +9,8 @@ interface Props extends Pick<ComponentProps<typeof Icon>, 'size' | 'color'> {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** For a button that shows and hides other controls. */
+  isExpanded?: boolean;
 }
 
 export const IconButton = memo(function IconButton({
@@ -18,10 +20,12 @@ export const IconButton = memo(function IconButton({
   size = 'lg',
   color,
   isDisabled = false,
+  isExpanded,
 }: Props) {
   return (
     <Touchable
       aria-label={label}
+      aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.button}

@@ -1,0 +1,101 @@
+import sum from 'lodash/sum';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { findDropIndex, moveItem } from './reorder';
+import { SortableItem, type Drag } from './SortableItem';
+
+export interface SortControls {
+  /** Attach it to the item's drag handle. */
+  dragGesture: PanGesture;
+  /** Undefined for the first item. */
+  moveUp?: () => void;
+  /** Undefined for the last item. */
+  moveDown?: () => void;
+}
+
+interface Props<Item> {
+  items: Item[];
+  renderItem: (item: Item, controls: SortControls) => ReactNode;
+  /** Resolves to whether the order was saved. */
+  onReorder: (items: Item[]) => Promise<boolean>;
+}
+
+/** A short list whose items, of any height, are reordered by dragging. */
+export function SortableList<Item extends { id: string }>({
+  items: savedItems,
+  renderItem,
+  onReorder,
+}: Props<Item>): ReactNode {
+  const heightsById = useRef(new Map<string, number>()).current;
+  const drag = useSharedValue<Drag | null>(null);
+  // Shown from the drop until `savedItems` is reloaded, so the item does not jump back.
+  const [unsaved, setUnsaved] = useState<{ base: Item[]; items: Item[] }>();
+  const items = unsaved?.base === savedItems ? unsaved.items : savedItems;
+
+  async function reorderItems(
+    fromIndex: number,
+    toIndex: number,
+  ): Promise<void> {
+    const reorderedItems = moveItem(items, fromIndex, toIndex);
+    setUnsaved({ base: savedItems, items: reorderedItems });
+    if (!(await onReorder(reorderedItems))) {
+      setUnsaved(undefined);
+    }
+  }
+
+  function createDragGesture(id: string, fromIndex: number): PanGesture {
+    const getHeights = (): number[] =>
+      items.map(item => heightsById.get(item.id) ?? 0);
+    return Gesture.Pan()
+      .withTestId(`drag-${id}`)
+      .runOnJS(true)
+      .minDistance(0)
+      .onUpdate(event => {
+        const heights = getHeights();
+        const minY = -sum(heights.slice(0, fromIndex));
+        const maxY = sum(heights.slice(fromIndex + 1));
+        drag.set({
+          fromIndex,
+          toIndex: findDropIndex(heights, fromIndex, event.translationY),
+          height: heightsById.get(id) ?? 0,
+          translationY: Math.min(Math.max(event.translationY, minY), maxY),
+        });
+      })
+      .onEnd((event, isSuccessful) => {
+        const toIndex = findDropIndex(
+          getHeights(),
+          fromIndex,
+          event.translationY,
+        );
+        if (isSuccessful && toIndex !== fromIndex) {
+          void reorderItems(fromIndex, toIndex);
+        }
+        drag.set(null);
+      });
+  }
+
+  return (
+    <View>
+      {items.map((item, index) => (
+        <SortableItem
+          key={item.id}
+          index={index}
+          drag={drag}
+          onHeightChange={height => heightsById.set(item.id, height)}
+        >
+          {renderItem(item, {
+            dragGesture: createDragGesture(item.id, index),
+            moveUp:
+              index > 0 ? () => reorderItems(index, index - 1) : undefined,
+            moveDown:
+              index < items.length - 1
+                ? () => reorderItems(index, index + 1)
+                : undefined,
+          })}
+        </SortableItem>
+      ))}
+    </View>
+  );
+}

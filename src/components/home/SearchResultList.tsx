@@ -1,0 +1,54 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import type { Template } from '../../domain/records';
+import { useTemplateSearch } from '../../hooks/useTemplateSearch';
+import { TemplateRow } from '../templates/TemplateRow';
+import { GroupedRow } from '../ui/GroupedRow';
+import { StatusView } from '../ui/StatusView';
+import type { HomeTab } from './homeTabs';
+import { PagedList } from './PagedList';
+
+const SEARCHED_TEMPLATES = {
+  personal: 'your personal templates',
+  company: 'the company’s templates',
+  favorites: 'your favorites',
+};
+
+interface Props {
+  query: string;
+  tab: HomeTab;
+  onOpenTemplate: (template: Template) => void;
+}
+
+export function SearchResultList({
+  query,
+  tab,
+  onOpenTemplate,
+}: Props): ReactNode {
+  const results = useTemplateSearch(query, tab);
+  return (
+    <PagedList
+      query={results}
+      keyExtractor={result => result.template.id}
+      renderItem={({ item, index }) => (
+        <GroupedRow
+          isFirst={index === 0}
+          isLast={index === results.items.length - 1}
+        >
+          <TemplateRow
+            template={item.template}
+            match={item}
+            onPress={onOpenTemplate}
+          />
+        </GroupedRow>
+      )}
+      emptyView={
+        <StatusView
+          icon={SearchX}
+          title="No matches"
+          message={`Nothing in ${SEARCHED_TEMPLATES[tab]} has these words. Try fewer words or another tab.`}
+        />
+      }
+    />
+  );
+}
