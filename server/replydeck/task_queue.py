@@ -1,15 +1,17 @@
 """Celery configuration. Tasks take ids as arguments and are safe to run twice."""
 
-from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
 
+from replydeck.accounts.tasks import erase_pending_users
+from replydeck.auth.tasks import delete_expired_credentials
 from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
 from replydeck.settings import Settings
+from replydeck.sync.tasks import delete_expired_receipts
 
-CLEANUP_INTERVAL = timedelta(hours=1)
+CLEANUP_INTERVAL_SECONDS = 3600
 
 
 def init_task_queue(app: Flask, settings: Settings) -> None:
@@ -34,20 +36,9 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
-        beat_schedule={
-            "erase-pending-users": {
-                "task": "replydeck.accounts.tasks.erase_pending_users",
-                "schedule": settings.task_recovery_seconds,
-            },
-            "delete-expired-credentials": {
-                "task": "replydeck.auth.tasks.delete_expired_credentials",
-                "schedule": CLEANUP_INTERVAL,
-            },
-            "delete-expired-receipts": {
-                "task": "replydeck.sync.tasks.delete_expired_receipts",
-                "schedule": CLEANUP_INTERVAL,
-            },
-        },
     )
     celery.set_default()
+    celery.add_periodic_task(settings.task_recovery_seconds, erase_pending_users.s())
+    celery.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_expired_credentials.s())
+    celery.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_expired_receipts.s())
     app.extensions["celery"] = celery

@@ -1,6 +1,7 @@
 """Temporary databases on the PostgreSQL server at DATABASE_URL."""
 
 import os
+from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
@@ -12,16 +13,16 @@ ADMIN_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql:///postgres")
 )
 
 
-def connect(database_url):
+def connect(database_url: str) -> psycopg.Connection:
     return psycopg.connect(database_url, autocommit=True)
 
 
-def connect_as_admin():
+def connect_as_admin() -> psycopg.Connection:
     return connect(ADMIN_URL.render_as_string(hide_password=False))
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, empty database, and drop it afterwards."""
     name = f"replydeck_test_{uuid4().hex}"
     with connect_as_admin() as connection:
