@@ -4,6 +4,7 @@ export const MAX_BODY_LENGTH = 4000;
 export const MAX_SHORTCUT_LENGTH = 32;
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 export const MAX_AI_INPUT_LENGTH = 4000;
+export const MAX_INSTRUCTION_LENGTH = 500;
 export const PREVIEW_LENGTH = 80;
 
 export const MAX_CATEGORY_LEVEL = 3;

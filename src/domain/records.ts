@@ -4,6 +4,9 @@ export type Scope = 'personal' | 'company';
 export type Role = 'member' | 'manager';
 export type TemplateSource = 'manual' | 'ai';
 
+export type SyncState =
+  'synced' | 'pendingCreate' | 'pendingUpdate' | 'pendingDelete';
+
 export interface Account {
   userId: string;
   email: string;
@@ -57,4 +60,22 @@ export function canEditScope(account: Account | null, scope: Scope): boolean {
   return (
     account !== null && (scope === 'personal' || account.role === 'manager')
   );
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  tone: 'neutral',
+  outputLanguage: 'en',
+  emojiRange: 'few',
+};
+
+export interface Session {
+  sessionToken: string;
+  expiresAt: string;
+}
+
+/** A message for a toast. */
+export interface Notice {
+  kind: 'info' | 'error';
+  title: string;
+  message: string;
 }

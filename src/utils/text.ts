@@ -3,5 +3,10 @@ export function countCodePoints(text: string): number {
 }
 
 export function truncateCodePoints(text: string, maxLength: number): string {
-  return Array.from(text).slice(0, maxLength).join('');
+  // A code point takes one or two UTF-16 units.
+  return text.length <= maxLength
+    ? text
+    : Array.from(text.slice(0, maxLength * 2))
+        .slice(0, maxLength)
+        .join('');
 }

@@ -1,0 +1,18 @@
+import { useEffect, useMemo, useRef } from 'react';
+import type { WordList } from '../services/cache/Vocabulary';
+import { useCacheQuery, type CacheRead } from './useCacheQuery';
+
+const read: CacheRead<WordList> = ({ vocabulary }) => vocabulary.loadWords();
+
+/** Tells whether a word occurs in the cached templates. The object keeps its identity. */
+export function useTemplateWords(isEnabled: boolean): Pick<WordList, 'has'> {
+  const { data } = useCacheQuery('words', isEnabled ? read : null);
+  const words = useRef(data);
+  useEffect(() => {
+    words.current = data;
+  }, [data]);
+  return useMemo(
+    () => ({ has: word => words.current?.has(word) ?? false }),
+    [],
+  );
+}

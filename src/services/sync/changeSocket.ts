@@ -1,0 +1,31 @@
+// Metro inlines the `require` of a named import, so the keyboard, which never
+// connects, does not evaluate socket.io.
+import { io } from 'socket.io-client';
+
+/** Calls `onChange` whenever the server can have something to pull. Returns the disconnect function. */
+export function connectChangeSocket(
+  baseUrl: string,
+  sessionToken: string,
+  onChange: () => void,
+): () => void {
+  // socket.io reads the path of a URL as a namespace, so a path prefix goes in `path`.
+  const origin = baseUrl.split('/').slice(0, 3).join('/');
+  const pathPrefix = baseUrl.slice(origin.length).replace(/\/$/, '');
+  const socket = io(origin, {
+    path: `${pathPrefix}/socket.io`,
+    transports: ['websocket'],
+    auth: { token: sessionToken },
+    forceNew: true,
+  });
+  socket.on('connect', onChange);
+  socket.on('templates_changed', onChange);
+  socket.on('connect_error', () => {
+    // The server refused the session, and a pull finds out why.
+    if (!socket.active) {
+      onChange();
+    }
+  });
+  return () => {
+    socket.disconnect();
+  };
+}
