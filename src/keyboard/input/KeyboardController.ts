@@ -142,6 +142,7 @@ export class KeyboardController {
 
   insertEmoji(emoji: string): void {
     (this.state.get().focusedInput ?? this.field)?.insertText(emoji);
+    this.typing.suggestions.reset();
     this.fieldEditor.discardUndo();
   }
 
