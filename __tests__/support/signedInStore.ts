@@ -3,6 +3,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
+import { waitForState } from '../../dev/syncedDevice';
 import type { Account, Role } from '../../src/domain/records';
 import { createAppServices } from '../../src/services/appServices';
 import {
@@ -15,7 +16,6 @@ import {
 import { writeValue } from '../../src/services/storage/deviceStorage';
 import { saveSession } from '../../src/services/storage/sessionStorage';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
-import type { RootState } from '../../src/store/rootReducer';
 
 interface Options {
   role?: Role;
@@ -28,22 +28,6 @@ const VERSION = '2026-01-01T00:00:00.000Z';
 const stores: AppStore[] = [];
 
 afterEach(() => stores.splice(0).forEach(store => store.stop()));
-
-export function waitForState(
-  store: AppStore,
-  predicate: (state: RootState) => boolean,
-) {
-  return new Promise<void>(resolve => {
-    const checkState = () => {
-      if (predicate(store.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    };
-    const unsubscribe = store.subscribe(checkState);
-    checkState();
-  });
-}
 
 /** Starts a store that stops after the test, and waits until it has restored its session. */
 export async function startStore(services: FakeServices) {

@@ -11,3 +11,6 @@ export const MAX_CATEGORY_LEVEL = 3;
 
 export const MAX_RECORDING_MS = 60_000;
 export const AI_TIMEOUT_MS = 20_000;
+
+/** The number of list rows that are read from the cache at a time. */
+export const PAGE_SIZE = 50;

@@ -1,4 +1,5 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { PAGE_SIZE } from '../constants/limits';
 import type { AppServices } from '../services/appServices';
 import type { Page } from '../services/cache/sql';
 import { useCacheQuery, type CacheRead, type Query } from './useCacheQuery';
@@ -20,8 +21,6 @@ interface LoadedPages<Item> {
   items: Item[];
   hasMore: boolean;
 }
-
-export const PAGE_SIZE = 50;
 
 const NO_ITEMS: never[] = [];
 
