@@ -1,9 +1,9 @@
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import type { Capitalization, EnterAction } from './input/fieldTraits';
 import { useKeyboard, useKeyboardState } from './KeyboardContext';
-import { InputBox, type InputBoxProps } from './textInput/InputBox';
+import { BufferInput, type BufferInputProps } from './textInput/BufferInput';
 
-interface Props extends InputBoxProps {
+interface Props extends BufferInputProps {
   autoFocus?: boolean;
   capitalization?: Capitalization;
   /** By default a newline in a multi-line input, and otherwise Done. */
@@ -24,6 +24,10 @@ export function PanelInput({
   const { buffer } = boxProps;
   const keyboard = useKeyboard();
   const isFocused = useKeyboardState(state => state.focusedInput === buffer);
+  const focusInput = useCallback(
+    () => keyboard.focusInput(buffer),
+    [keyboard, buffer],
+  );
 
   useLayoutEffect(() => {
     buffer.setOptions({
@@ -40,9 +44,9 @@ export function PanelInput({
 
   useLayoutEffect(() => {
     if (autoFocus) {
-      keyboard.focusInput(buffer);
+      focusInput();
     }
-  }, [keyboard, buffer, autoFocus]);
+  }, [autoFocus, focusInput]);
 
   useLayoutEffect(
     () => () => {
@@ -54,11 +58,11 @@ export function PanelInput({
   );
 
   return (
-    <InputBox
+    <BufferInput
       {...boxProps}
       isMultiline={isMultiline}
       isFocused={isFocused}
-      onFocus={() => keyboard.focusInput(buffer)}
+      onFocus={focusInput}
     />
   );
 }

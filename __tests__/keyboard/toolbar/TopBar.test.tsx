@@ -84,13 +84,12 @@ test('the toolbar is one tap away from the suggestions', async () => {
   expect(getButton('Reply')).toBeOnTheScreen();
 });
 
-test('typing dispatches nothing to the store', async () => {
+test('typing leaves the store unchanged', async () => {
   const device = await createSignedInStore({ templates: [DELAY_NOTICE] });
   await renderKeyboard(device);
-  const dispatch = jest.spyOn(device.store, 'dispatch');
+  const stateBeforeTyping = device.store.getState();
   await typeText('hello /del');
   await tapKey('Backspace');
   await screen.findByRole('button', { name: 'Delay notice' });
-  expect(dispatch).not.toHaveBeenCalled();
-  expect(JSON.stringify(device.store.getState())).not.toMatch(/hello|\/de/i);
+  expect(device.store.getState()).toBe(stateBeforeTyping);
 });

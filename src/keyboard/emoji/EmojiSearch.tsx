@@ -9,7 +9,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/layout';
 import type { TextBuffer } from '../input/TextBuffer';
 import { useKeyboard } from '../KeyboardContext';
 import { useBufferText } from '../panelState';
-import { InputBox } from '../textInput/InputBox';
+import { BufferInput } from '../textInput/BufferInput';
 import { EmojiButton } from './EmojiButton';
 import { createEmojiSearch } from './emojiCatalog';
 
@@ -27,7 +27,7 @@ export function EmojiSearch({ query }: { query: TextBuffer }): ReactNode {
           label="Back to emoji"
           onPress={() => keyboard.openEmojiPicker()}
         />
-        <InputBox
+        <BufferInput
           buffer={query}
           label="Search emoji"
           isFocused

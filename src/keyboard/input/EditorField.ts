@@ -87,18 +87,6 @@ export class EditorField implements TextTarget {
     return (await this.inputMethod.readText(sessionId, maxLength)).text;
   }
 
-  async refreshMirror(): Promise<void> {
-    if (this.isRefreshing) {
-      return;
-    }
-    this.isRefreshing = true;
-    const editCount = this.sentEditCount;
-    const text = await this.readText(TEXT_EVENT_LENGTH);
-    this.isRefreshing = false;
-    // A read runs after every edit that was sent before it.
-    this.applySnapshot({ text, editCount });
-  }
-
   insertText(text: string): void {
     this.inputMethod.commitText(this.editor.sessionId, text);
     this.recordReplacement({ before: '', after: '' }, text);
@@ -155,6 +143,18 @@ export class EditorField implements TextTarget {
     } else {
       this.insertText('\n');
     }
+  }
+
+  private async refreshMirror(): Promise<void> {
+    if (this.isRefreshing) {
+      return;
+    }
+    this.isRefreshing = true;
+    const editCount = this.sentEditCount;
+    const text = await this.readText(TEXT_EVENT_LENGTH);
+    this.isRefreshing = false;
+    // A read runs after every edit that was sent before it.
+    this.applySnapshot({ text, editCount });
   }
 
   private sendKey(key: EditorKey, expectedText: SurroundingText | null): void {

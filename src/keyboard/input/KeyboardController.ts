@@ -19,6 +19,7 @@ import {
   type SessionStatus,
 } from './restrictions';
 import { StateContainer } from './StateContainer';
+import { subscribeToEditor } from './subscribeToEditor';
 import {
   NO_SUGGESTION_SOURCES,
   type SuggestionSources,
@@ -63,21 +64,10 @@ export class KeyboardController {
 
   /** Follows the input method service until the returned function is called. */
   connect(): () => void {
-    const { inputMethod } = this.services;
-    let isInitialStateStale = false;
-    const unsubscribe = inputMethod.subscribe(event => {
-      isInitialStateStale ||= event.type !== 'textChanged';
-      this.handleEvent(event);
-    });
-    // The keyboard can be shown before the bundle has loaded.
-    void inputMethod.getEditorState().then(editor => {
-      if (editor !== null && !isInitialStateStale) {
-        this.changeEditor(editor);
-        void this.field?.refreshMirror();
-      }
-    });
+    const unsubscribe = subscribeToEditor(this.services.inputMethod, event =>
+      this.handleEvent(event),
+    );
     return () => {
-      isInitialStateStale = true;
       unsubscribe();
       this.changeEditor(null);
     };

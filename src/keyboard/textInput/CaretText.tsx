@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,47 +6,50 @@ import {
   View,
   type LayoutRectangle,
 } from 'react-native';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { AppText } from '../../components/ui/AppText';
 import { useTheme } from '../../theme/ThemeContext';
 import { textSizes } from '../../theme/typography';
 import type { TextBuffer } from '../input/TextBuffer';
 import { useContainerState } from '../useContainerState';
+import { splitSpans, type Span } from './splitSpans';
 
-const WORD_WITH_SPACES = /\S+\s*|\s+/g;
 /** How much text stays visible before a caret that is scrolled to, in dp. */
 const CARET_MARGIN = 2 * textSizes.body.lineHeight;
 
-interface Span {
+interface SpanProps {
   text: string;
-  startIndex: number;
+  /**
+   * Where a tap puts the cursor. After the caret it counts from the end of the
+   * text, so that a typed key leaves the other spans unchanged.
+   */
+  offset: number;
+  isFromEnd: boolean;
+  buffer: TextBuffer;
+  onPress?: () => void;
 }
 
-/**
- * Text reports a tap per span, not per character. One span per grapheme would
- * be slow for a long message, so only the word at the cursor is split that far:
- * a tap moves the caret to a word, and a second tap moves it within the word.
- */
-function splitSpans(text: string, cursorIndex: number): Span[] {
-  const spans: Span[] = [];
-  let startIndex = 0;
-  for (const word of text.match(WORD_WITH_SPACES) ?? []) {
-    const hasCursor =
-      cursorIndex >= startIndex && cursorIndex <= startIndex + word.length;
-    for (const spanText of hasCursor ? splitGraphemes(word) : [word]) {
-      spans.push({ text: spanText, startIndex });
-      startIndex += spanText.length;
-    }
-  }
-  return spans;
-}
+const TextSpan = memo(function TextSpan({
+  text,
+  offset,
+  isFromEnd,
+  buffer,
+  onPress,
+}: SpanProps) {
+  const moveCursor = (): void => {
+    const { length } = buffer.state.get().text;
+    buffer.setCursorIndex(isFromEnd ? length - offset : offset);
+    onPress?.();
+  };
+  return <Text onPress={moveCursor}>{text}</Text>;
+});
 
 interface Props {
   buffer: TextBuffer;
   placeholder: string;
   isMultiline: boolean;
   isFocused: boolean;
-  onMoveCursor: (cursorIndex: number) => void;
+  /** Called after a tap moved the cursor. Keep its identity stable. */
+  onPress?: () => void;
 }
 
 /** A buffer's text with a drawn caret, which it keeps in view. */
@@ -55,7 +58,7 @@ export function CaretText({
   placeholder,
   isMultiline,
   isFocused,
-  onMoveCursor,
+  onPress,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { text, cursorIndex } = useContainerState(buffer.state, state => state);
@@ -82,14 +85,22 @@ export function CaretText({
   }, [caretOffset, viewportLength, isFocused, isMultiline]);
 
   const spans = splitSpans(text, cursorIndex);
-  const renderSpan = ({ text: spanText, startIndex }: Span): ReactNode => (
-    <Text
-      key={startIndex}
-      onPress={() => onMoveCursor(startIndex + spanText.trimEnd().length)}
-    >
-      {spanText}
-    </Text>
-  );
+  const renderSpan = (span: Span): ReactNode => {
+    const isFromEnd = span.startIndex >= cursorIndex;
+    const endIndex =
+      span.startIndex + (span.text.trimEnd() || span.text).length;
+    const offset = isFromEnd ? text.length - endIndex : endIndex;
+    return (
+      <TextSpan
+        key={offset}
+        text={span.text}
+        offset={offset}
+        isFromEnd={isFromEnd}
+        buffer={buffer}
+        onPress={onPress}
+      />
+    );
+  };
   const caret = isFocused && (
     <View style={[styles.caret, { backgroundColor: colors.primary }]} />
   );

@@ -12,7 +12,7 @@ import type { TextBuffer } from '../input/TextBuffer';
 import { useBufferText } from '../panelState';
 import { CaretText } from './CaretText';
 
-export interface InputBoxProps {
+export interface BufferInputProps {
   buffer: TextBuffer;
   label: string;
   placeholder?: string;
@@ -23,13 +23,13 @@ export interface InputBoxProps {
   style?: StyleProp<ViewStyle>;
 }
 
-interface Props extends InputBoxProps {
+interface Props extends BufferInputProps {
   isFocused: boolean;
   onFocus?: () => void;
 }
 
 /** The look of an input inside the keyboard. */
-export function InputBox({
+export function BufferInput({
   buffer,
   label,
   placeholder = label,
@@ -43,8 +43,8 @@ export function InputBox({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const text = useBufferText(buffer);
-  const moveCursor = (cursorIndex: number): void => {
-    buffer.setCursorIndex(cursorIndex);
+  const moveCursorToEnd = (): void => {
+    buffer.setCursorIndex(text.length);
     onFocus?.();
   };
   return (
@@ -64,8 +64,8 @@ export function InputBox({
         <Pressable
           role="searchbox"
           aria-label={label}
-          aria-valuetext={text}
-          onPress={() => moveCursor(text.length)}
+          accessibilityValue={{ text }}
+          onPress={moveCursorToEnd}
           style={[styles.text, isMultiline && styles.multilineText]}
         >
           <CaretText
@@ -73,7 +73,7 @@ export function InputBox({
             placeholder={placeholder}
             isMultiline={isMultiline}
             isFocused={isFocused}
-            onMoveCursor={moveCursor}
+            onPress={onFocus}
           />
         </Pressable>
         {trailing}
