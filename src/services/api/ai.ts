@@ -1,22 +1,20 @@
 import type { AxiosInstance } from 'axios';
 import { AI_TIMEOUT_MS } from '../../constants/limits';
-import type { EmojiRange, Tone } from '../../constants/options';
 import type { Recording } from '../../platform/types';
+import type { components } from './schema.generated';
+
+type Schemas = components['schemas'];
 
 export type DraftKind = 'reply' | 'template' | 'improve' | 'translate';
 
-export interface DraftRequest {
-  text: string;
-  tone: Tone;
-  language: string;
-  emojiRange: EmojiRange;
+/** Only a reply takes an `instruction`. */
+export type DraftRequest = Omit<Schemas['ReplyRequest'], 'instruction'> & {
   instruction?: string;
-}
+};
 
-export interface DraftResult {
-  drafts: string[];
-  sources?: { id: string; title: string }[];
-}
+/** Only a reply has `sources`. */
+export type DraftResult = Schemas['DraftsResponse'] &
+  Partial<Schemas['ReplyResponse']>;
 
 export async function generateDrafts(
   http: AxiosInstance,
@@ -39,7 +37,7 @@ export async function transcribeRecording(
 ): Promise<string> {
   const form = new FormData();
   recording.appendToForm(form, 'audio');
-  const response = await http.postForm<{ text: string }>(
+  const response = await http.postForm<Schemas['TranscribeResponse']>(
     '/ai/transcribe',
     form,
     { signal, timeout: AI_TIMEOUT_MS },

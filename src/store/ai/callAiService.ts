@@ -10,28 +10,19 @@ export interface AiFailure {
   canRetry: boolean;
 }
 
-class OfflineError extends Error {}
-
-/** Cancelling the calling saga aborts the request. */
+/** Sends nothing while offline. Cancelling the calling saga aborts the request. */
 export function* callAiService<Value>(
   sendRequest: (http: AxiosInstance, signal: AbortSignal) => Promise<Value>,
 ): SagaGenerator<Value> {
   if (!(yield* select(selectIsOnline))) {
-    throw new OfflineError('The device has no network connection.');
+    throw new ApiError('network');
   }
-  const controller = new AbortController();
-  try {
-    return yield* callAuthenticated(http =>
-      sendRequest(http, controller.signal),
-    );
-  } finally {
-    controller.abort();
-  }
+  return yield* callAuthenticated(sendRequest);
 }
 
 export function describeAiError(error: unknown): AiFailure {
   const apiError = error instanceof ApiError ? error : null;
-  if (error instanceof OfflineError || apiError?.kind === 'network') {
+  if (apiError?.kind === 'network') {
     return { message: 'Needs connection', canRetry: true };
   }
   if (apiError?.status === 422) {

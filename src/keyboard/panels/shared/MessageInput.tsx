@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CharacterCounter } from '../../../components/forms/CharacterCounter';
+import { CharacterCounter } from '../../../components/ui/CharacterCounter';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { spacing } from '../../../constants/layout';

@@ -1,0 +1,43 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { sampleFields } from '../../../dev/fakes/sampleFields';
+import { createSignedInStore } from '../../support/signedInStore';
+import { pressButton, renderKeyboard } from '../support/renderKeyboard';
+
+export const OTHER_APP_FIELD = {
+  ...sampleFields.chat,
+  packageName: 'com.example.orders',
+};
+
+export async function renderPanel(
+  name: string,
+  { field = sampleFields.chat, text = '', ...storeOptions } = {},
+) {
+  const services = await renderKeyboard(
+    await createSignedInStore(storeOptions),
+    field,
+    text,
+  );
+  await pressButton(name);
+  return services;
+}
+
+/** Waits for a control, such as a row that the cache has yet to deliver, and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function pasteText(services: FakeServices, text: string | null) {
+  services.clipboard.text = text;
+  const [firstButton] = screen.getAllByRole('button', { name: 'Paste' });
+  await act(async () => fireEvent.press(firstButton));
+}
+
+export function focusField(services: FakeServices, field = sampleFields.chat) {
+  return act(async () => services.inputMethod.focusField(field));
+}
+
+export function setOnline(services: FakeServices, isOnline: boolean) {
+  return act(async () => services.networkStatus.setValue(isOnline));
+}
