@@ -1,10 +1,6 @@
 import type { Dictionary } from './Dictionary';
-import { copyLetterCase, getLetterCase } from './letterCase';
-import {
-  normalizeWord,
-  parseWordContext,
-  type WordContext,
-} from './parseWordContext';
+import { copyLetterCase } from './letterCase';
+import { normalizeWord, parseWordContext } from './parseWordContext';
 import { rankWords } from './rankWords';
 import { getLetterCosts } from './touchModel';
 import type { LetterKey, Suggestions, TypingContext } from './types';
@@ -25,13 +21,6 @@ function hasDeliberateCharacter(
       .split('')
       .some(letter => !letterKeys.some(key => key.letter === letter))
   );
-}
-
-function isNameOrAcronym({ typedWord, isSentenceStart }: WordContext): boolean {
-  const letterCase = getLetterCase(typedWord);
-  return letterCase === 'capitalized'
-    ? !isSentenceStart
-    : letterCase !== 'lower';
 }
 
 /** Suggests and corrects words in one field. It keeps nothing beyond that field. */
@@ -85,7 +74,7 @@ export class AutocorrectSession {
       dictionary.getSpelling(bestWord).replace("'", '') === typedWord;
     const isCorrected =
       isConfident &&
-      (lacksOnlyApostrophe || !isNameOrAcronym(context)) &&
+      (lacksOnlyApostrophe || !context.isNameOrAcronym) &&
       !hasDeliberateCharacter(word, letterKeys) &&
       !this.isProtected(word) &&
       !this.isProtected(stem);

@@ -1,27 +1,13 @@
-export type LetterCase = 'lower' | 'capitalized' | 'upper' | 'mixed';
-
-export function getLetterCase(word: string): LetterCase {
-  const rest = word.slice(1);
-  if (word === word.toLowerCase()) {
-    return 'lower';
-  }
-  if (rest === rest.toLowerCase()) {
-    return 'capitalized';
-  }
-  return word === word.toUpperCase() ? 'upper' : 'mixed';
+export function hasCapital(text: string): boolean {
+  return text !== text.toLowerCase();
 }
 
-/** Gives `word` the capitals of `typedWord`, and keeps its own. */
+/** Capitalizes `word`, or puts it in upper case, as `typedWord` is. Its own capitals stay. */
 export function copyLetterCase(typedWord: string, word: string): string {
-  if (getLetterCase(typedWord) === 'upper') {
+  if (typedWord.length > 1 && typedWord === typedWord.toUpperCase()) {
     return word.toUpperCase();
   }
-  return word
-    .split('')
-    .map((letter, index) =>
-      typedWord.charAt(index) === typedWord.charAt(index).toLowerCase()
-        ? letter
-        : letter.toUpperCase(),
-    )
-    .join('');
+  return hasCapital(typedWord.charAt(0))
+    ? word.charAt(0).toUpperCase() + word.slice(1)
+    : word;
 }

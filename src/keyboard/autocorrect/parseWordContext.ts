@@ -1,8 +1,11 @@
-export interface WordContext {
+import { hasCapital } from './letterCase';
+
+interface WordContext {
   typedWord: string;
   /** The normalized words before it, oldest first. */
   recentWords: string[];
-  isSentenceStart: boolean;
+  /** Has a capital that the start of a sentence does not explain. */
+  isNameOrAcronym: boolean;
 }
 
 const CONTEXT_LENGTH = 96;
@@ -58,6 +61,8 @@ export function parseWordContext(
   return {
     typedWord,
     recentWords: parseRecentWords(tokens),
-    isSentenceStart,
+    isNameOrAcronym: hasCapital(
+      isSentenceStart ? typedWord.slice(1) : typedWord,
+    ),
   };
 }
