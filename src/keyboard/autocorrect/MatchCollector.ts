@@ -1,7 +1,7 @@
 /** A whole word that costs this much more than the best one hardly changes that one's probability. */
 const CORRECTION_BEAM_WIDTH = 3.5;
 /** A word that costs this much more than the best one is not worth showing. */
-const SUGGESTION_BEAM_WIDTH = 14;
+const SUGGESTION_BEAM_WIDTH = 12;
 /** The typed word and two others. */
 const SUGGESTION_COUNT = 3;
 

@@ -1,4 +1,4 @@
-export const NO_NODE = 0;
+/** Node 0 stands for no node. */
 export const ROOT_NODE = 1;
 
 /**
@@ -59,7 +59,7 @@ export class WordTrie {
 
   findChild(node: number, charCode: number): number {
     let child = this.firstChildren[node]!;
-    while (child !== NO_NODE && this.charCodes[child] !== charCode) {
+    while (child && this.charCodes[child] !== charCode) {
       child = this.nextSiblings[child]!;
     }
     return child;
@@ -72,11 +72,11 @@ export class WordTrie {
     this.parents[child] = node;
 
     let sibling = this.firstChildren[node]!;
-    if (sibling === NO_NODE) {
+    if (!sibling) {
       this.firstChildren[node] = child;
       return child;
     }
-    while (this.nextSiblings[sibling] !== NO_NODE) {
+    while (this.nextSiblings[sibling]) {
       sibling = this.nextSiblings[sibling]!;
     }
     this.nextSiblings[sibling] = child;

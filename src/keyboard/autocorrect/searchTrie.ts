@@ -1,6 +1,6 @@
 import type { MatchCollector } from './MatchCollector';
 import { MAX_SUBSTITUTION_COST, type LetterCosts } from './touchModel';
-import { NO_NODE, ROOT_NODE, type WordTrie } from './WordTrie';
+import { ROOT_NODE, type WordTrie } from './WordTrie';
 
 const APOSTROPHE = "'".charCodeAt(0);
 
@@ -49,8 +49,11 @@ export function searchTrie(
   );
 
   function visitCompletions(node: number, cost: number): void {
-    let child = firstChildren[node]!;
-    for (; child !== NO_NODE; child = nextSiblings[child]!) {
+    for (
+      let child = firstChildren[node]!;
+      child;
+      child = nextSiblings[child]!
+    ) {
       if (cost + subtreeCosts[child]! >= matches.maxCompletionCost) {
         return;
       }
@@ -63,7 +66,7 @@ export function searchTrie(
 
   /** The letters down to `node` account for the typed letters before `index`, at `cost`. */
   function visitNode(node: number, index: number, cost: number): void {
-    if (node === NO_NODE || cost + subtreeCosts[node]! > matches.maxCost) {
+    if (!node || cost + subtreeCosts[node]! > matches.maxCost) {
       return;
     }
     const costs = letterCosts[index];
@@ -81,8 +84,11 @@ export function searchTrie(
 
     const nextCosts = letterCosts[index + 1];
     const errorBudget = errorLimits[index]! - cost;
-    let child = firstChildren[node]!;
-    for (; child !== NO_NODE; child = nextSiblings[child]!) {
+    for (
+      let child = firstChildren[node]!;
+      child;
+      child = nextSiblings[child]!
+    ) {
       let budget = matches.maxCost - cost - subtreeCosts[child]!;
       if (budget < 0) {
         break;
