@@ -12,7 +12,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Asks before a link that this device did not request signs anyone in. */
+/** For a link that this device did not request, or that would discard pending changes. */
 export function LinkConfirmationSheet({
   account,
   lostChangeCount,
@@ -22,7 +22,7 @@ export function LinkConfirmationSheet({
   return (
     <ConfirmSheet
       title="Sign in to this account?"
-      message="This link was not requested on this phone. Continue only if the account is yours."
+      message="Anyone can send you a link. Continue only if this is your account."
       confirmLabel="Sign in"
       onConfirm={onConfirm}
       onCancel={onCancel}

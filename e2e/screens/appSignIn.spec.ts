@@ -1,0 +1,67 @@
+import {
+  getButton,
+  getTextbox,
+  holdRequests,
+  waitForSheet,
+} from '../app/appActions';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in form and its errors', async ({ phone }) => {
+  const { app } = phone;
+  await expect(getTextbox(phone, 'Work email')).toBeVisible();
+  await captureScreen(app, 'sign-in');
+
+  await getTextbox(phone, 'Work email').fill('sam@example.com');
+  const release = await holdRequests(phone, '**/auth/link');
+  await getButton(phone, 'Send sign-in link').click();
+  await captureScreen(app, 'sign-in-sending');
+
+  release();
+  await expect(app.getByText('No company account found')).toBeVisible();
+  await captureScreen(app, 'sign-in-no-account');
+});
+
+test('sign-in link', async ({ phone, company }) => {
+  const { app } = phone;
+  await phone.requestSignInLink(company.member);
+  await expect(app.getByText('Check your email')).toBeVisible();
+  await captureScreen(app, 'sign-in-link-sent');
+
+  const release = await holdRequests(phone, '**/auth/verify');
+  await phone.openLink('replydeck://sign-in?token=unknown');
+  await expect(app.getByText('Signing you in…')).toBeVisible();
+  await captureScreen(app, 'sign-in-verifying');
+
+  release();
+  await expect(app.getByRole('alert')).toBeVisible();
+  await captureScreen(app, 'sign-in-link-expired');
+});
+
+test('unrequested link', async ({ phone, secondPhone, company }) => {
+  await phone.openLink(await secondPhone.requestSignInLink(company.member));
+  await waitForSheet(phone, 'Sign in to this account?');
+  await captureScreen(phone.app, 'sign-in-confirmation');
+});
+
+test('expired session', async ({ phone, company, devApi }) => {
+  await phone.signIn(company.member);
+  await devApi.revokeSessions(company.member);
+  await phone.page.reload();
+  await expect(phone.app.getByText('session has expired')).toBeVisible();
+  await captureScreen(phone.app, 'sign-in-session-expired');
+});
+
+test('onboarding', async ({ phone, company }) => {
+  await phone.openLink(await phone.requestSignInLink(company.member));
+  await expect(getButton(phone, 'Skip')).toBeVisible();
+  await captureScreen(phone.app, 'onboarding-enable');
+
+  await getButton(phone, 'Open keyboard settings').click();
+  await expect(getButton(phone, 'Choose keyboard')).toBeVisible();
+  await captureScreen(phone.app, 'onboarding-choose');
+
+  await getButton(phone, 'Choose keyboard').click();
+  await expect(getTextbox(phone, 'Try it here')).toBeVisible();
+  await captureScreen(phone.app, 'onboarding-try');
+});
