@@ -75,18 +75,21 @@ export function parseSearchTerms(query: string): string[] {
 }
 
 const getNormalizedLength = memoize(
-  (character: string) => normalizeSearchText(character).length,
+  (codePoint: number) =>
+    normalizeSearchText(String.fromCodePoint(codePoint)).length,
 );
 
 /** Returns the offset in `text` of each offset in its normalized form. */
 function mapNormalizedOffsets(text: string): number[] {
   const offsets: number[] = [];
   let offset = 0;
-  for (const character of text) {
-    for (let count = getNormalizedLength(character); count > 0; count--) {
+  while (offset < text.length) {
+    const codePoint = text.codePointAt(offset) ?? 0;
+    const length = codePoint < 0x80 ? 1 : getNormalizedLength(codePoint);
+    for (let index = 0; index < length; index++) {
       offsets.push(offset);
     }
-    offset += character.length;
+    offset += codePoint > 0xffff ? 2 : 1;
   }
   return offsets;
 }
@@ -119,7 +122,7 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 }
 
 /** Returns the sorted, disjoint ranges of `text` that match normalized `terms`. */
-export function findMatchRanges(text: string, terms: string[]): TextRange[] {
+function findMatchRanges(text: string, terms: string[]): TextRange[] {
   const normalizedText = normalizeSearchText(text);
   const ranges = terms.flatMap(term => findTermRanges(normalizedText, term));
   if (ranges.length === 0 || !NON_ASCII.test(text)) {
@@ -138,16 +141,13 @@ export function findMatchRanges(text: string, terms: string[]): TextRange[] {
   );
 }
 
-function buildSnippet(body: string, terms: string[]): string {
-  const line = body.replace(/\s+/g, ' ').trim();
-  const matchStart = findMatchRanges(line, terms)[0]?.start ?? 0;
+/** Starts at a word shortly before the match, or at the match in text without spaces. */
+function findSnippetStart(line: string, matchStart: number): number {
   if (matchStart <= SNIPPET_CONTEXT_LENGTH) {
-    return truncateCodePoints(line, SNIPPET_LENGTH);
+    return 0;
   }
   const wordStart = line.indexOf(' ', matchStart - SNIPPET_CONTEXT_LENGTH) + 1;
-  const start =
-    wordStart > 0 && wordStart <= matchStart ? wordStart : matchStart;
-  return `…${truncateCodePoints(line.slice(start), SNIPPET_LENGTH)}`;
+  return wordStart > 0 && wordStart <= matchStart ? wordStart : matchStart;
 }
 
 export function buildSearchResult(
@@ -155,12 +155,23 @@ export function buildSearchResult(
   terms: string[],
   categoryPath: string[],
 ): SearchResult {
-  const snippet = buildSnippet(template.body, terms);
+  const line = template.body.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  const ranges = findMatchRanges(line, terms);
+  const start = findSnippetStart(line, ranges[0]?.start ?? 0);
+  const ellipsis = start > 0 ? '…' : '';
+  const snippet =
+    ellipsis + truncateCodePoints(line.slice(start), SNIPPET_LENGTH);
+  const shift = ellipsis.length - start;
   return {
     template,
     titleRanges: findMatchRanges(template.title, terms),
     snippet,
-    snippetRanges: findMatchRanges(snippet, terms),
+    snippetRanges: ranges
+      .filter(range => range.start + shift < snippet.length)
+      .map(range => ({
+        start: range.start + shift,
+        end: Math.min(range.end + shift, snippet.length),
+      })),
     categoryPath,
   };
 }

@@ -4,7 +4,7 @@ import {
   MAX_SHORTCUT_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../constants/limits';
-import { countCodePoints } from '../utils/text';
+import { countCodePoints, truncateCodePoints } from '../utils/text';
 import type { TemplateDraft } from './records';
 
 export type TemplateErrors = Partial<
@@ -79,4 +79,10 @@ export function validateEmail(email: string): string | null {
   return /^[^\s@]+@[^\s@]+$/.test(email.trim())
     ? null
     : 'Enter your work email, like name@company.com';
+}
+
+export function getConflictedCopyTitle(title: string): string {
+  const suffix = ' (conflicted copy)';
+  const maxLength = MAX_TITLE_LENGTH - suffix.length;
+  return truncateCodePoints(title, maxLength).trimEnd() + suffix;
 }

@@ -20,9 +20,12 @@ export function createAppStore(platform: PlatformServices): AppStore {
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }).concat(
-        sagaMiddleware,
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Immer freezes the state, so a mutation throws without this check.
+        immutableCheck: false,
+        serializableCheck: { warnAfter: 1000 },
+      }).concat(sagaMiddleware),
     // The state holds the session token and the customer text of AI requests.
     devTools: false,
   });

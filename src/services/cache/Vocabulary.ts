@@ -1,13 +1,16 @@
 import type { Cache } from './Cache';
 import { splitTokens, toIndexText } from './indexText';
 
+/** Keeps a result row under the 2 MB that an Android cursor can hold. */
+const WORDS_PER_CHUNK = 20_000;
+
 /** The distinct tokens of the cached templates at one moment. */
 export class WordList {
   /** One string, with a space on both sides of each word, is scanned natively. */
   private readonly text: string;
 
-  constructor(wordGroups: string[]) {
-    this.text = ` ${wordGroups.join(' ')} `;
+  constructor(chunks: string[]) {
+    this.text = ` ${chunks.join(' ')} `;
   }
 
   /** Ignores case and accents. */
@@ -49,13 +52,23 @@ export class Vocabulary {
     if (this.loaded?.version === version) {
       return this.loaded.words;
     }
-    // Grouping keeps each row under the 2 MB that an Android cursor can hold.
-    const rows = await this.cache.query<{ words: string }>(
-      `SELECT group_concat(term, ' ') AS words FROM template_word
-      WHERE col = '*' GROUP BY substr(term, 1, 1)`,
-    );
-    const words = new WordList(rows.map(row => row.words));
+    const words = new WordList(await this.loadChunks(''));
     this.loaded = { version, words };
     return words;
+  }
+
+  private async loadChunks(previousWord: string): Promise<string[]> {
+    const [chunk] = await this.cache.query<{
+      words: string | null;
+      lastWord: string;
+    }>(
+      `SELECT group_concat(term, ' ') AS words, MAX(term) AS lastWord FROM (
+        SELECT term FROM template_word WHERE term > ? AND col = '*' LIMIT ?
+      )`,
+      [previousWord, WORDS_PER_CHUNK],
+    );
+    return chunk?.words
+      ? [chunk.words, ...(await this.loadChunks(chunk.lastWord))]
+      : [];
   }
 }

@@ -22,10 +22,16 @@ const MAX_CODE_POINT = '\u{10ffff}';
 /** The index only narrows a search, so a few tokens are enough. */
 const MAX_INDEX_TOKEN_COUNT = 6;
 
-/** Returns a MATCH query for texts with a word that starts with each token of `terms`. */
+/** A shorter prefix reads much of the index and narrows little. */
+const MIN_SELECTIVE_TOKEN_LENGTH = 3;
+
+/** Returns a MATCH query for texts with words that start with the longest tokens of `terms`. */
 export function toPrefixQuery(terms: string[]): string {
   const tokens = [...new Set(terms.flatMap(splitTokens))];
-  return tokens
+  const longTokens = tokens.filter(
+    token => token.length >= MIN_SELECTIVE_TOKEN_LENGTH,
+  );
+  return (longTokens.length > 0 ? longTokens : tokens)
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_INDEX_TOKEN_COUNT)
     .map(token => `${token}*`)

@@ -1,6 +1,5 @@
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { Notice } from '../../domain/records';
-import { truncateCodePoints } from '../../utils/text';
+import { getConflictedCopyTitle } from '../../domain/validation';
 import type { Change, ChangeResult, TemplateUpsert } from '../api/types';
 import type { AppServices } from '../appServices';
 import type { Cache, Transaction } from '../cache/Cache';
@@ -18,8 +17,6 @@ import {
 } from './changeQueue';
 import { describeResult } from './resultNotices';
 import { storeServerRecords } from './serverRecords';
-
-const COPY_SUFFIX = ' (conflicted copy)';
 
 /**
  * Gives the change that was made on top of `change` the server's version of it.
@@ -61,12 +58,10 @@ function keepRejectedText(
     return true;
   }
   if (template?.title !== change.title || template.body !== change.body) {
-    const maxLength = MAX_TITLE_LENGTH - COPY_SUFFIX.length;
     createTemplate(transaction, {
       scope: 'personal',
       categoryId: null,
-      title:
-        truncateCodePoints(change.title, maxLength).trimEnd() + COPY_SUFFIX,
+      title: getConflictedCopyTitle(change.title),
       body: change.body,
       shortcut: null,
       source: change.source,
