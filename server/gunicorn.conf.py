@@ -18,4 +18,7 @@ graceful_timeout = 25
 # Longer than the 60 s for which common proxies reuse an idle connection.
 keepalive = 75
 
+# The control socket has one path per user, which two instances on a host would share.
+control_socket_disable = True
+
 logconfig_dict = LOG_CONFIG

@@ -6,6 +6,7 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 
+from replydeck.accounts.commands import account_commands
 from replydeck.accounts.routes import blueprint as accounts_blueprint
 from replydeck.ai.provider import AiProvider
 from replydeck.ai.routes import blueprint as ai_blueprint
@@ -21,6 +22,7 @@ from replydeck.sync.commands import sync_commands
 from replydeck.sync.routes import blueprint as sync_blueprint
 from replydeck.sync.sockets import init_sockets
 from replydeck.task_queue import init_task_queue
+from replydeck.templates.commands import template_commands
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -89,5 +91,6 @@ def create_app(settings: Settings, ai_provider: AiProvider | None, mailer: Maile
         sync_blueprint,
     ):
         app.register_blueprint(blueprint)
-    app.cli.add_command(sync_commands)
+    for commands in (account_commands, sync_commands, template_commands):
+        app.cli.add_command(commands)
     return app

@@ -54,7 +54,7 @@ def _render_error(error: HTTPError) -> Response:
 
 
 def _render_database_outage(error: Exception) -> Response:
-    logger.error("database_unavailable", exc_info=error)
+    logger.error("database_unavailable", extra={"reason": str(error).partition("\n")[0]})
     return _render_error(ApiError(503, "service_unavailable", "The database is unavailable."))
 
 

@@ -5,11 +5,7 @@ import traceback
 from typing import Any
 
 import structlog
-from sqlalchemy.exc import OperationalError
 from structlog.typing import EventDict, WrappedLogger
-
-# Their messages describe a connection. Any other exception's message can quote user text.
-_EXCEPTIONS_WITH_SAFE_MESSAGES = (OSError, OperationalError)
 
 
 def _remove_content(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
@@ -21,8 +17,9 @@ def _remove_content(_logger: WrappedLogger, _method: str, event: EventDict) -> E
     if error is not None:
         event["exception"] = type(error).__name__
         event["stack"] = [f"{f.filename}:{f.lineno} {f.name}" for f in traceback.extract_tb(stack)]
-        if isinstance(error, _EXCEPTIONS_WITH_SAFE_MESSAGES):
-            event["exception_message"] = str(error).partition("\n")[0]
+        # An OSError describes a connection or a file. Any other message can quote user text.
+        if isinstance(error, OSError):
+            event["exception_message"] = str(error)
     return event
 
 
@@ -51,6 +48,10 @@ LOG_CONFIG: dict[str, Any] = {
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
         "gunicorn.error": {"handlers": [], "propagate": True},
+        "alembic.runtime.plugins": {"level": "WARNING"},
+        # Without a level, these add a plain-text handler of their own.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
         # These log whole URLs at INFO.
         "gunicorn.access": {"level": "WARNING", "handlers": []},
         "httpcore": {"level": "WARNING"},

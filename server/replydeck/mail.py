@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Protocol
 
@@ -46,6 +47,12 @@ class _SmtpConnection(Connection):
         if settings.mail_username and settings.mail_password:
             host.login(settings.mail_username, settings.mail_password.get_secret_value())
         return host
+
+    def __exit__(self, *_: object) -> None:
+        # A failed QUIT must neither hide the error of `send` nor cause a retry of a sent mail.
+        with suppress(OSError):
+            if self.host:
+                self.host.quit()
 
 
 class SmtpMailer:

@@ -6,7 +6,7 @@ import time
 from typing import Any
 from uuid import uuid4
 
-from flask import Flask, Response, g, request
+from flask import Flask, Request, Response, g, request
 from flask.json.provider import DefaultJSONProvider
 from structlog.contextvars import bind_contextvars
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -39,6 +39,13 @@ class _JsonProvider(DefaultJSONProvider):
             raise ValueError("The JSON document is nested too deeply.") from error
 
 
+class _Request(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
+        self.stream.read(1)
+        return super().on_json_loading_failed(e)
+
+
 def _start_request() -> None:
     request_id = request.headers.get("X-Request-ID", "")
     g.request_id = request_id if _REQUEST_ID_PATTERN.fullmatch(request_id) else uuid4().hex
@@ -64,6 +71,7 @@ def _finish_request(response: Response) -> Response:
 
 
 def init_middleware(app: Flask, trusted_proxy_count: int) -> None:
+    app.request_class = _Request
     app.json = _JsonProvider(app)
     app.before_request(_start_request)
     app.after_request(_finish_request)

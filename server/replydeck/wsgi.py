@@ -1,5 +1,6 @@
 """The production entry point of gunicorn and of the `flask` command."""
 
+from logging import captureWarnings
 from logging.config import dictConfig
 
 from replydeck.ai.http_provider import create_ai_provider
@@ -9,5 +10,6 @@ from replydeck.mail import SmtpMailer
 from replydeck.settings import load_production_settings
 
 dictConfig(LOG_CONFIG)
+captureWarnings(True)
 settings = load_production_settings()
 app = create_app(settings, create_ai_provider(settings.ai), SmtpMailer(settings))

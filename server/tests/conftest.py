@@ -1,4 +1,4 @@
-from itertools import count
+from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
@@ -12,13 +12,14 @@ from replydeck.settings import Settings
 from tests.actors import Actor
 from tests.database import create_temporary_database
 from tests.fakes.mailer import RecordingMailer
+from tests.processes import SECRET_KEY
 
 
 def build_settings(database_url, **overrides):
     values = {
         "database_url": database_url,
         "redis_url": None,
-        "secret_key": "test-secret-key-of-at-least-32-characters",
+        "secret_key": SECRET_KEY,
         "public_url": "https://replydeck.example",
     }
     return Settings(**values | overrides)
@@ -89,10 +90,8 @@ def company_id(create_company):
 
 @pytest.fixture
 def create_actor(app, company_id):
-    numbers = count(1)
-
     def create(role=Role.MEMBER, company_id=company_id):
-        email = f"{role}{next(numbers)}@northwind.example"
+        email = f"{role}-{uuid4().hex[:8]}@northwind.example"
         with app.app_context():
             company = db.session.get_one(Company, company_id)
             user_id = service.create_user(company, email, "Test User", role).id
