@@ -1,11 +1,15 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
+// The headless shell opens pages about twice as fast as the full browser.
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser', {
-    encoding: 'utf8',
-  }).trim();
+  execSync(
+    'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser',
+    {
+      encoding: 'utf8',
+    },
+  ).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,7 +23,7 @@ export default defineConfig({
     viewport: { width: 1200, height: 848 },
     hasTouch: true,
     actionTimeout: 15_000,
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -1,3 +1,4 @@
+import zipObject from 'lodash/zipObject';
 import initSqlJs, { type Database as Connection, type Statement } from 'sql.js';
 import type {
   Database,
@@ -88,8 +89,9 @@ export class SqlJsDatabase implements Database {
     try {
       statement.bind(convertParameters(sql, parameters));
       const rows: Row[] = [];
+      const columnNames = statement.getColumnNames();
       while (statement.step()) {
-        rows.push(statement.getAsObject() as Row);
+        rows.push(zipObject(columnNames, statement.get()) as Row);
       }
       return rows;
     } finally {

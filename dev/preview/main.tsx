@@ -3,6 +3,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateBackButton } from './emulateBackButton';
+import { emulateSynchronousMeasure } from './emulateSynchronousMeasure';
 import { PreviewPage } from './PreviewPage';
 import './preview.css';
 
@@ -14,6 +15,7 @@ declare global {
 }
 
 emulateBackButton();
+emulateSynchronousMeasure();
 
 const services = createBrowserServices();
 const store = createAppStore(services);

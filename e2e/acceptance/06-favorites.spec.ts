@@ -1,0 +1,24 @@
+import { expect, test } from '../support/fixtures';
+
+test('a starred template is listed first in the keyboard, under Favorites', async ({
+  phone,
+  company,
+  devApi,
+}) => {
+  await devApi.createTemplates(company.member, 'personal', [
+    { title: 'Apology', body: 'Sorry about that.' },
+    { title: 'Welcome', body: 'Hello there.' },
+  ]);
+  await phone.signIn(company.member);
+
+  await phone.app.getByRole('checkbox', { name: 'Favorite: Welcome' }).click();
+  await phone.focusField();
+  await phone.getKeyboardButton('Templates').click();
+
+  await expect(phone.keyboard.getByRole('heading').first()).toHaveText(
+    'Favorites',
+  );
+  await expect(
+    phone.keyboard.getByRole('checkbox').first(),
+  ).toHaveAccessibleName('Favorite: Welcome');
+});
