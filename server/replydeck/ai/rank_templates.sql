@@ -6,8 +6,10 @@ WITH library AS NOT MATERIALIZED (
     FROM templates
     WHERE company_id = :company_id AND scope = 'company' AND NOT deleted
 ),
+-- max_idf is the weight of the rarest term: one that a single template has, or none.
 library_size AS MATERIALIZED (
-    SELECT CAST(count(*) AS float) AS template_count FROM library
+    SELECT template_count, least(ln((template_count + 1) / 1.5), :idf_cap) AS max_idf
+    FROM (SELECT CAST(count(*) AS float) AS template_count FROM library) AS counts
 ),
 terms AS MATERIALIZED (
     SELECT term_index, query
@@ -29,7 +31,9 @@ postings AS MATERIALIZED (
     ) AS matches
 ),
 term_weights AS MATERIALIZED (
-    SELECT term_index, ln((template_count + 1) / (coalesce(match_count, 0) + 0.5)) AS idf
+    SELECT
+        term_index,
+        least(ln((template_count + 1) / (coalesce(match_count, 0) + 0.5)), max_idf) AS idf
     FROM terms
     CROSS JOIN library_size
     LEFT JOIN (
@@ -79,10 +83,10 @@ path_scores AS MATERIALIZED (
     GROUP BY category_id
 ),
 
--- The geometric mean of the message's total weight and the weight of one unique term. It rises
--- with the length of the message, so that one chance word is no match for a long text.
+-- A longer message and a larger library both give more matches by chance, so the threshold rises
+-- with the message's total weight and with the weight of the rarest possible term.
 threshold AS MATERIALIZED (
-    SELECT :min_relevance * sqrt(sum(idf) * ln(2 * (max(template_count) + 1))) AS min_score
+    SELECT :min_relevance * sqrt(sum(idf)) * max(max_idf) AS min_score
     FROM term_weights, library_size
 ),
 candidates AS (

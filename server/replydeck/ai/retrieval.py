@@ -19,11 +19,14 @@ RANKING_PARAMETERS = {
     "k1": 1.2,
     "b": 0.5,
     # A word in the category path says more about the topic than a word in the body.
-    "path_weight": 2.0,
+    "path_weight": 3.0,
     # Applied once for each better template of the same category, so that the sources cover a
     # second reading of the message before they repeat the first.
     "repeat_discount": 0.7,
-    "min_relevance": 0.6,
+    # The weight of a term in one of 10,000 templates. Rarer terms are mostly names and typos.
+    "idf_cap": 8.8,
+    # Raising this gives fewer sources to off-topic messages, and to vague ones.
+    "min_relevance": 0.31,
 }
 
 

@@ -1,8 +1,9 @@
 from typing import Self
 
-import limits
-from pydantic import Field, HttpUrl, JsonValue, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, JsonValue, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from replydeck.schemas import RateLimit
 
 
 class AiSettings(BaseSettings):
@@ -23,14 +24,7 @@ class AiSettings(BaseSettings):
 
     # The app abandons a request at 20 s, so the server has to answer before that.
     timeout_seconds: float = Field(default=18, gt=0, lt=20)
-    rate_limit: str = "30/minute"
-
-    @field_validator("rate_limit")
-    @classmethod
-    def check_rate_limit(cls, rate_limit: str) -> str:
-        # Flask-Limiter only logs a limit that it cannot parse, and then enforces none.
-        limits.parse_many(rate_limit)
-        return rate_limit
+    rate_limit: RateLimit = "30/minute"
 
     @model_validator(mode="after")
     def check_provider_is_complete(self) -> Self:
