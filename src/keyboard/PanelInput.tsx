@@ -40,7 +40,7 @@ export function PanelInput({
 
   useEffect(() => {
     keyboard.typing.refreshTraits();
-  }, [keyboard, enterAction]);
+  }, [keyboard, capitalization, enterAction]);
 
   useLayoutEffect(() => {
     if (autoFocus) {

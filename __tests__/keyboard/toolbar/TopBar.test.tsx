@@ -86,6 +86,8 @@ test('the toolbar is one tap away from the suggestions', async () => {
 
 test('typing leaves the store unchanged', async () => {
   const device = await createSignedInStore({ templates: [DELAY_NOTICE] });
+  // Offline, so that no sync retry changes the state.
+  device.services.networkStatus.setValue(false);
   await renderKeyboard(device);
   const stateBeforeTyping = device.store.getState();
   await typeText('hello /del');

@@ -70,6 +70,7 @@ export class TypingController {
   /** Reads the target's traits again, after they changed. */
   refreshTraits(): void {
     if (this.target !== null) {
+      this.updateShift();
       this.updateLayout({ traits: this.target.traits });
     }
   }

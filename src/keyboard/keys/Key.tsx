@@ -27,6 +27,8 @@ const CAPS_LOCK_ACTION = 'capsLock';
 const INPUT_PICKER_ACTION = 'inputPicker';
 /** Below this row height, in dp, the labels and gaps are smaller. */
 const SHORT_ROW_HEIGHT = 44;
+/** Below this cell width, in dp, a capital W would touch the key's edges. */
+const NARROW_CELL_WIDTH = 32;
 
 /** Returns `off` for a key that `mode` does not change, so that it does not render again. */
 function getVisibleShiftMode(key: KeyDefinition, mode: ShiftMode): ShiftMode {
@@ -141,7 +143,11 @@ export const Key = memo(function Key({
         ) : definition.type === 'character' ? (
           <AppText
             allowFontScaling={false}
-            style={isShort ? styles.shortCharacter : styles.character}
+            style={
+              isShort || width < NARROW_CELL_WIDTH
+                ? styles.smallCharacter
+                : styles.character
+            }
           >
             {content}
           </AppText>
@@ -183,6 +189,6 @@ const styles = StyleSheet.create({
   actionFace: { borderRadius: radii.pill },
   pressed: { opacity: PRESSED_OPACITY },
   character: { fontSize: 22, lineHeight: 28 },
-  shortCharacter: { fontSize: 18, lineHeight: 24 },
+  smallCharacter: { fontSize: 19, lineHeight: 24 },
   hint: { position: 'absolute', top: 1, right: 4, fontSize: 9, lineHeight: 12 },
 });

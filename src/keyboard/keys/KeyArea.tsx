@@ -28,6 +28,7 @@ export const KeyArea = memo(function KeyArea({ width, height }: Size) {
   );
 
   // `locationX` and `locationY` are relative to the first finger's view, and can be stale.
+  // `measure` calls back synchronously.
   const measureOrigin = (): void => {
     keysRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
       originRef.current = { x: pageX, y: pageY };
@@ -51,7 +52,6 @@ export const KeyArea = memo(function KeyArea({ width, height }: Size) {
     <View
       role="group"
       aria-label="Keys"
-      onLayout={measureOrigin}
       onTouchStart={event => {
         measureOrigin();
         forEachTouch(event, (id, point) => touches.startTouch(id, point));
@@ -69,12 +69,7 @@ export const KeyArea = memo(function KeyArea({ width, height }: Size) {
       // it, so keys are touch targets only for a screen reader's exploration.
       style={[styles.area, !isScreenReaderEnabled && styles.singleTarget]}
     >
-      <View
-        ref={keysRef}
-        collapsable={false}
-        onLayout={measureOrigin}
-        style={{ width, height }}
-      >
+      <View ref={keysRef} collapsable={false} style={{ width, height }}>
         {typingState.geometry.keys.map(positionedKey => (
           <Key
             key={positionedKey.id}
