@@ -57,7 +57,9 @@ export class TestDevice {
 
   /** Goes online and waits for the end of one sync, successful or not. */
   async sync() {
-    this.services.networkStatus.setValue(true);
+    if (!this.services.networkStatus.value) {
+      this.services.networkStatus.setValue(true);
+    }
     this.dispatch(refreshRequested());
     await this.waitForState(
       ({ sync, session }) =>

@@ -60,7 +60,9 @@ export function normalizeSearchText(text: string): string {
   if (!NON_ASCII.test(text)) {
     return text.toLowerCase();
   }
+  // NFKD would append `tm` to the name before a trademark sign.
   return text
+    .replace(/[™℠]/g, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')

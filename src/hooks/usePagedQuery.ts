@@ -26,14 +26,15 @@ const NO_ITEMS: never[] = [];
 
 /**
  * Like `useCacheQuery`, for a list. `loadMore` reads one more page; a change of the
- * library or of `readPage` reloads as many items as were loaded for `subject`.
+ * library or of `readPage` reloads as many items as were loaded for `listKey`.
  */
 export function usePagedQuery<Item>(
   subject: string,
   readPage: PageRead<Item> | null,
+  listKey = subject,
 ): PagedQuery<Item> {
-  const [request, setRequest] = useState({ subject, itemCount: PAGE_SIZE });
-  const itemCount = request.subject === subject ? request.itemCount : PAGE_SIZE;
+  const [request, setRequest] = useState({ listKey, itemCount: PAGE_SIZE });
+  const itemCount = request.listKey === listKey ? request.itemCount : PAGE_SIZE;
   const lastLoaded = useRef<LoadedPages<Item> | undefined>(undefined);
 
   const read = useMemo<CacheRead<LoadedPages<Item>> | null>(
@@ -65,9 +66,9 @@ export function usePagedQuery<Item>(
 
   const loadMore = useCallback(() => {
     if (data?.hasMore) {
-      setRequest({ subject, itemCount: data.items.length + PAGE_SIZE });
+      setRequest({ listKey, itemCount: data.items.length + PAGE_SIZE });
     }
-  }, [data, subject]);
+  }, [data, listKey]);
 
   return {
     ...query,

@@ -36,5 +36,5 @@ export function useTemplateSearch(
       searchTemplates(cache, vocabulary, query, filter, page),
     [filter, query],
   );
-  return usePagedQuery(filter, query ? readPage : null);
+  return usePagedQuery(filter, query ? readPage : null, `${filter}/${query}`);
 }

@@ -103,6 +103,18 @@ describe('search', () => {
     ]);
   });
 
+  test('reloads more results than a statement has parameters', async () => {
+    const ids = Array.from({ length: 1100 }, (_, index) => `id-${index}`);
+    const device = await createOfflineDevice({
+      categories: ids.map(id => ({ id })),
+      templates: ids.map(categoryId => ({ categoryId })),
+    });
+
+    expect(
+      await search(device, 'body', 'all', { offset: 0, limit: 1100 }),
+    ).toHaveLength(1100);
+  });
+
   test('follows edits and deletions', async () => {
     const device = await createOfflineDevice({
       templates: [

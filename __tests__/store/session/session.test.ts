@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import { CHAT_FIELD } from '../../../dev/fakes/sampleFields';
+import { sampleFields } from '../../../dev/fakes/sampleFields';
 import { createHttpClient } from '../../../src/services/api/httpClient';
 import { pullPage } from '../../../src/services/api/sync';
 import {
@@ -192,7 +192,7 @@ describe('an expired session', () => {
     device.goOffline();
     const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(3000, 0));
 
-    device.services.inputMethod.focusField(CHAT_FIELD);
+    device.services.inputMethod.focusField(sampleFields.chat);
 
     await device.waitForState(({ session }) => session.status === 'expired');
     clock.mockRestore();

@@ -1,4 +1,4 @@
-import { CHAT_FIELD } from '../../../dev/fakes/sampleFields';
+import { sampleFields } from '../../../dev/fakes/sampleFields';
 import { ApiError } from '../../../src/services/api/ApiError';
 import { pullPage } from '../../../src/services/api/sync';
 import { connectChangeSocket } from '../../../src/services/sync/changeSocket';
@@ -37,7 +37,7 @@ test('showing the keyboard pulls at most once in five minutes', async () => {
 
   for (const minutes of [4, 2, 1]) {
     await jest.advanceTimersByTimeAsync(minutes * 60_000);
-    inputMethod.focusField(CHAT_FIELD);
+    inputMethod.focusField(sampleFields.chat);
     await jest.advanceTimersByTimeAsync(100);
     pullCounts.push(jest.mocked(pullPage).mock.calls.length);
   }
@@ -67,7 +67,7 @@ test('nothing is requested offline, and reconnecting pulls', async () => {
   const { networkStatus, inputMethod } = await startIdleDevice();
   networkStatus.setValue(false);
   await jest.advanceTimersByTimeAsync(600_000);
-  inputMethod.focusField(CHAT_FIELD);
+  inputMethod.focusField(sampleFields.chat);
   await jest.advanceTimersByTimeAsync(100);
   expect(pullPage).not.toHaveBeenCalled();
 
@@ -79,7 +79,7 @@ test('nothing is requested offline, and reconnecting pulls', async () => {
 
 test('only the foreground app keeps a socket', async () => {
   const { foregroundStatus, inputMethod } = await startIdleDevice();
-  inputMethod.focusField(CHAT_FIELD);
+  inputMethod.focusField(sampleFields.chat);
   await jest.advanceTimersByTimeAsync(100);
   expect(connectChangeSocket).not.toHaveBeenCalled();
 

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import { MAX_CATEGORY_LEVEL } from '../../constants/limits';
 import {
@@ -7,7 +8,7 @@ import {
 import type { Scope, SyncState } from '../../domain/records';
 import type { Cache } from './Cache';
 import type { StoredCategory } from './recordWrites';
-import { repeatParameter, selectSyncState } from './sql';
+import { MAX_PARAMETER_COUNT, repeatParameter, selectSyncState } from './sql';
 
 export async function loadCategoryTree(
   cache: Cache,
@@ -36,12 +37,11 @@ export async function loadCategoryTree(
 
 type PathSegment = Pick<StoredCategory, 'id' | 'name'>;
 
-/** Returns the categories from the top level down to each of `categoryIds`. */
-export async function loadCategoryPaths(
+function selectPathSegments(
   cache: Cache,
   categoryIds: string[],
-): Promise<Map<string, PathSegment[]>> {
-  const rows = await cache.query<PathSegment & { leafId: string }>(
+): Promise<(PathSegment & { leafId: string })[]> {
+  return cache.query(
     `WITH RECURSIVE segment (leaf_id, distance, id, name, parent_id) AS (
       SELECT id, 1, id, name, parent_id FROM category
         WHERE id IN (${repeatParameter(categoryIds.length)})
@@ -53,5 +53,19 @@ export async function loadCategoryPaths(
     SELECT leaf_id AS leafId, id, name FROM segment ORDER BY distance DESC`,
     categoryIds,
   );
-  return new Map(Object.entries(groupBy(rows, row => row.leafId)));
+}
+
+/** Returns the categories from the top level down to each of `categoryIds`. */
+export async function loadCategoryPaths(
+  cache: Cache,
+  categoryIds: string[],
+): Promise<Map<string, PathSegment[]>> {
+  const segments = await Promise.all(
+    chunk(categoryIds, MAX_PARAMETER_COUNT).map(idChunk =>
+      selectPathSegments(cache, idChunk),
+    ),
+  );
+  return new Map(
+    Object.entries(groupBy(segments.flat(), ({ leafId }) => leafId)),
+  );
 }

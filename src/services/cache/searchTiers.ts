@@ -2,7 +2,7 @@ import type { Template } from '../../domain/records';
 import type { SqlValue } from '../../platform/types';
 import type { Cache } from './Cache';
 import { splitTokens } from './indexText';
-import { repeatParameter, type Page } from './sql';
+import type { Page } from './sql';
 import { selectTemplates } from './templateQueries';
 
 /**
@@ -115,12 +115,13 @@ export async function collectMatches(
       rows.forEach(({ docid }) => docids.add(docid));
     }
   }
-  const pageDocids = [...docids].slice(offset, matchCount);
-  // The position of a docid in the joined list restores the ranking.
+  // The integers are inlined because a reload can exceed the parameter limit.
+  // The position of a docid in the list restores the ranking.
+  const docidList = [...docids].slice(offset, matchCount).join(',');
   return selectTemplates(
     cache,
-    `FROM template WHERE docid IN (${repeatParameter(pageDocids.length)})
+    `FROM template WHERE docid IN (${docidList})
       ORDER BY instr(?, ',' || docid || ',')`,
-    [...pageDocids, `,${pageDocids.join(',')},`],
+    [`,${docidList},`],
   );
 }

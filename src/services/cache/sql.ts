@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import type { SqlStatement, SqlValue } from '../../platform/types';
 
-const MAX_PARAMETER_COUNT = 999;
+export const MAX_PARAMETER_COUNT = 999;
 
 export interface Page {
   offset: number;
