@@ -99,6 +99,12 @@ export function buildDictionary(
     costs.set(word.toLowerCase(), Math.log(1_000_000 / perMillion)),
   );
 
+  const bareContractions = new Set(
+    [...costs.keys()]
+      .filter(word => word.includes("'"))
+      .map(word => word.replace("'", '')),
+  );
+
   return {
     wordBlocks: buildWordBlocks(costs),
     prefixCount: countPrefixes([...costs.keys()]),
@@ -108,6 +114,9 @@ export function buildDictionary(
     suffixes: sources.suffixes,
     titles: sources.titles,
     offensiveWords,
-    foreignWords: [...new Set(foreignWords)].sort(),
+    // On an English keyboard, `Im` more likely lacks an apostrophe than is German.
+    foreignWords: [...new Set(foreignWords)]
+      .filter(word => !bareContractions.has(word))
+      .sort(),
   };
 }

@@ -61,6 +61,10 @@ describe('suggestions', () => {
     expect(suggestions?.correction).toBeNull();
   });
 
+  it('does not offer the typed word in another case', () => {
+    expect(getSuggestions('your iPhone')?.candidates).not.toContain('iphone');
+  });
+
   it.each(['', 'Thanks ', 'Thanks.', 'a'.repeat(200)])(
     'has none when no word ends at the cursor: case %#',
     text => {
@@ -98,6 +102,7 @@ describe('corrections', () => {
     ['a missing apostrophe', 'we dont', "don't"],
     ['a contraction that is also a rare word', 'we cant', "can't"],
     ['a contraction of "I" in mid-sentence', 'and Im', "I'm"],
+    ['a contraction that looks like a foreign word', 'Dont', "Don't"],
     ['the stem of a possessive', "the custoner's", "customer's"],
     ['a word after an opening bracket', 'it is (hopefuly', 'hopefully'],
   ])('fixes %s', (_, text, expected) => {
@@ -107,7 +112,7 @@ describe('corrections', () => {
   it.each([
     ['Thsnks', 'Thanks'],
     ['It is sent. Thsnks', 'Thanks'],
-    ['Hello,\nThsnks', 'Thanks'],
+    ['Hello\nThsnks', 'Thanks'],
   ])('keeps the capital at the start of a sentence: %j', (text, expected) => {
     expect(getCorrection(text)).toBe(expected);
   });
@@ -175,6 +180,7 @@ describe('text that is never corrected', () => {
     ['a word with an inner capital', 'the ordeT'],
     ['a name in mid-sentence', 'Hello Thsnks'],
     ['a name after a title', 'Hello Mr. Thsnks'],
+    ['a name in a signature', 'Regards,\nThsnks'],
     ['a word with an accent', 'the hôtel'],
     ['a word before a closing quote', "we said 'it'"],
     ['an unfamiliar term', 'open zendesk'],

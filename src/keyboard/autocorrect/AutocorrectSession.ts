@@ -23,6 +23,12 @@ function hasDeliberateCharacter(
   );
 }
 
+/** Gives `word` the letter case and the kind of apostrophe that `typedWord` has. */
+function copyStyle(typedWord: string, word: string): string {
+  const casedWord = copyLetterCase(typedWord, word);
+  return typedWord.includes('’') ? casedWord.replaceAll("'", '’') : casedWord;
+}
+
 /** Suggests and corrects words in one field. It keeps nothing beyond that field. */
 export class AutocorrectSession {
   private readonly keptWords = new Set<string>();
@@ -64,11 +70,6 @@ export class AutocorrectSession {
       context.recentWords,
     );
 
-    const candidates = this.spellCandidates(
-      isConfident ? words : [stem, ...words],
-      typedWord,
-      typedWord.slice(stem.length),
-    );
     const [bestWord = ''] = words;
     const lacksOnlyApostrophe =
       dictionary.getSpelling(bestWord).replace("'", '') === typedWord;
@@ -78,6 +79,18 @@ export class AutocorrectSession {
       !hasDeliberateCharacter(word, letterKeys) &&
       !this.isProtected(word) &&
       !this.isProtected(stem);
+
+    const suffix = typedWord.slice(stem.length);
+    // Other words rarely take the suffix too: `orders's` for `order's`.
+    const alternatives = suffix ? words.slice(0, isConfident ? 1 : 0) : words;
+    const lacksCapital = !isConfident && dictionary.getSpelling(stem) !== stem;
+    const candidates = (lacksCapital ? [stem, ...alternatives] : alternatives)
+      .slice(0, CANDIDATE_COUNT + 1)
+      .map(
+        match => copyStyle(typedWord, dictionary.getSpelling(match)) + suffix,
+      )
+      .filter(candidate => candidate !== typedWord)
+      .slice(0, CANDIDATE_COUNT);
     return {
       typedWord,
       candidates,
@@ -90,31 +103,12 @@ export class AutocorrectSession {
     this.keptWords.add(normalizeWord(word));
   }
 
-  /** The typed word is left out, unless its spelling differs: `I` for `i`. */
-  private spellCandidates(
-    words: string[],
-    typedWord: string,
-    suffix: string,
-  ): string[] {
-    // Completions of a stem rarely take its suffix: `orders's` for `order's`.
-    const wordCount = suffix ? 1 : CANDIDATE_COUNT + 1;
-    return words
-      .slice(0, wordCount)
-      .map(
-        word =>
-          copyLetterCase(typedWord, this.dictionary.getSpelling(word)) + suffix,
-      )
-      .map(word => (typedWord.includes('’') ? word.replaceAll("'", '’') : word))
-      .filter(word => word !== typedWord)
-      .slice(0, CANDIDATE_COUNT);
-  }
-
   private isProtected(word: string): boolean {
     return (
       this.keptWords.has(word) ||
       this.dictionary.offensiveWords.has(word) ||
-      (this.templateWords.has(word) &&
-        this.dictionary.trie.getWordCost(word) > MAX_EVERYDAY_WORD_COST)
+      (this.dictionary.trie.getWordCost(word) > MAX_EVERYDAY_WORD_COST &&
+        this.templateWords.has(word))
     );
   }
 }

@@ -18,7 +18,8 @@ const MAX_WORD_LENGTH = 24;
  */
 const WORD_TOKEN = /^[("'“‘«¿¡[]*(\p{L}[\p{L}'’]*)$/u;
 const CLOSING_PUNCTUATION = /[.,!?;:)"”»\]]+$/;
-const SENTENCE_END = /(?:^|[.!?]["”)]*\s|\n)\s*$/;
+/** A line break after a comma does not count, because a signature follows `Regards,`. */
+const SENTENCE_END = /(?:^|[.!?]["”)]*\s|[^,\s] *\n)\s*$/;
 
 /** Returns the form in which the dictionary holds `word`. */
 export function normalizeWord(word: string): string {

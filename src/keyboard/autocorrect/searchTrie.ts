@@ -7,7 +7,7 @@ const APOSTROPHE = "'".charCodeAt(0);
 const MISSING_APOSTROPHE_COST = 2;
 const MISSING_DOUBLE_LETTER_COST = 4;
 const MISSING_LETTER_COST = 6;
-const EXTRA_LETTER_COST = 8.5;
+const EXTRA_LETTER_COST = 9.5;
 /** For an extra touch on or near the key of the letter before or after it. */
 const EXTRA_NEARBY_LETTER_COST = 6;
 const SWAPPED_LETTERS_COST = 6;
