@@ -71,8 +71,11 @@ test.describe('with the sample library', () => {
     await phone.typeText('refu');
     await expect(getListRow(phone, 'Refund approved')).toBeVisible();
     await captureScreen(phone.messagingApp, 'panel-templates-search');
+  });
 
-    await phone.typeText('zz');
+  test('template search without results', async ({ phone }) => {
+    await getPanelInput(phone, 'Search templates').click();
+    await phone.typeText('zebra');
     await expect(phone.keyboard.getByText('No matches')).toBeVisible();
     await captureScreen(phone.messagingApp, 'panel-templates-no-results');
   });

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import {
   dictationDiscarded,
   microphoneNeeded,
+  recordingCancelled,
   recordingRequested,
   recordingStopped,
   transcriptionRetried,
@@ -13,6 +14,8 @@ export interface Dictation extends DictationState {
   startRecording: () => void;
   /** Stops the recording and sends it to be transcribed. */
   stopRecording: () => void;
+  /** Has no effect once the recording has stopped, as it does by itself at the limit. */
+  cancelRecording: () => void;
   retryTranscription: () => void;
   /** Ends any step, deletes the recording and clears the transcript. */
   discard: () => void;
@@ -26,6 +29,7 @@ export function useDictation(): Dictation {
     () => ({
       startRecording: () => dispatch(recordingRequested()),
       stopRecording: () => dispatch(recordingStopped()),
+      cancelRecording: () => dispatch(recordingCancelled()),
       retryTranscription: () => dispatch(transcriptionRetried()),
       discard: () => dispatch(dictationDiscarded()),
     }),

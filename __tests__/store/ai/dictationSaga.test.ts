@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   dictationDiscarded,
+  recordingCancelled,
   recordingRequested,
   recordingStopped,
   transcriptionRetried,
@@ -68,6 +69,16 @@ test('stops and uploads at 60 seconds', async () => {
   expect(api.requests).toHaveLength(1);
 });
 
+test('keeps a full-length recording when the held touch is cancelled afterwards', async () => {
+  const { dispatchAndWait, getState } = await createDictation();
+  await dispatchAndWait(recordingRequested(), 60_000);
+
+  await dispatchAndWait(recordingCancelled());
+  await respond({ text: 'A long message' });
+
+  expect(getState().transcript).toBe('A long message');
+});
+
 test('does not upload three seconds of silence', async () => {
   const { recordFor, getState, recorder } = await createDictation();
   recorder.isSilent = true;
@@ -112,6 +123,7 @@ test('deletes the file after a refusal', async () => {
 });
 
 test.each([
+  ['cancel', recordingCancelled()],
   ['discard', dictationDiscarded()],
   ['sign-out', signedOut('deactivation')],
 ])('stops and deletes a recording on %s', async (_, action) => {

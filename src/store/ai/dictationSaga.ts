@@ -25,6 +25,7 @@ import {
   levelMeasured,
   microphoneNeeded,
   permissionChecked,
+  recordingCancelled,
   recordingRequested,
   recordingStarted,
   recordingStopped,
@@ -85,10 +86,15 @@ function* recordAndTranscribe(
 ): SagaGenerator<void> {
   yield* put(recordingStarted());
   try {
-    yield* race([
-      call(recordUntilLimit, session, levels),
-      take(recordingStopped),
-    ]);
+    const { cancellation } = yield* race({
+      limit: call(recordUntilLimit, session, levels),
+      stop: take(recordingStopped),
+      cancellation: take(recordingCancelled),
+    });
+    if (cancellation) {
+      yield* put(dictationDiscarded());
+      return;
+    }
   } catch {
     yield* put(dictationFailed(RECORDER_FAILED));
     return;

@@ -32,6 +32,7 @@ const initialState: DictationState = { ...IDLE_STATE, permission: 'unknown' };
 export const microphoneNeeded = createAction('dictation/microphoneNeeded');
 export const recordingRequested = createAction('dictation/recordingRequested');
 export const recordingStopped = createAction('dictation/recordingStopped');
+export const recordingCancelled = createAction('dictation/recordingCancelled');
 export const transcriptionRetried = createAction(
   'dictation/transcriptionRetried',
 );

@@ -19,8 +19,9 @@ import { usePanelLayout } from '../../KeyboardContext';
 import { useBufferText } from '../../panelState';
 import { MessageInput } from '../shared/MessageInput';
 import { PanelFrame } from '../shared/PanelFrame';
+import { PanelScrollView } from '../shared/PanelScrollView';
 import { ReplyOptionPicker } from './ReplyOptionPicker';
-import { CHIP_LANGUAGE_OPTIONS, type ReplyOptions } from './replyOptions';
+import { SHORT_LANGUAGE_OPTIONS, type ReplyOptions } from './replyOptions';
 
 interface Props {
   messageBuffer: TextBuffer;
@@ -81,11 +82,17 @@ export function ReplyComposer({
             {errorMessage !== null && (
               <Notice message={errorMessage} style={styles.notice} />
             )}
-            <WritingChips
-              {...options}
-              languageOptions={CHIP_LANGUAGE_OPTIONS}
-              onOpenPicker={setEditedOption}
-            />
+            <PanelScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              style={styles.chips}
+            >
+              <WritingChips
+                {...options}
+                languageOptions={SHORT_LANGUAGE_OPTIONS}
+                onOpenPicker={setEditedOption}
+              />
+            </PanelScrollView>
             <Button
               label="Generate"
               icon={Sparkles}
@@ -117,5 +124,6 @@ export function ReplyComposer({
 }
 
 const styles = StyleSheet.create({
+  chips: { flexGrow: 0 },
   notice: { marginTop: spacing.xs },
 });

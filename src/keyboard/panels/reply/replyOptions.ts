@@ -20,9 +20,9 @@ export const MESSAGE_LANGUAGE_OPTION: LanguageOption = {
   nativeLabel: 'Same as the message',
 };
 
-/** The full label would push the emoji chip onto a second line. */
-export const CHIP_LANGUAGE_OPTIONS = [
-  { value: MESSAGE_LANGUAGE_OPTION.value, label: 'Same' },
+/** For the chip and the summary, which have no room for the full label. */
+export const SHORT_LANGUAGE_OPTIONS = [
+  { value: MESSAGE_LANGUAGE_OPTION.value, label: 'Same language' },
   ...LANGUAGE_OPTIONS,
 ];
 
@@ -37,9 +37,7 @@ export function formatReplyOptions({
       : getOptionLabel(EMOJI_RANGE_OPTIONS, emojiRange);
   return [
     getOptionLabel(TONE_OPTIONS, tone),
-    language === MESSAGE_LANGUAGE_OPTION.value
-      ? 'Same language'
-      : getOptionLabel(LANGUAGE_OPTIONS, language),
+    getOptionLabel(SHORT_LANGUAGE_OPTIONS, language),
     `${emojiLabel} emoji`,
   ].join(' · ');
 }

@@ -43,7 +43,10 @@ export function LanguagePicker({
   const { settings, updateSettings } = useDeviceSettings();
   const [queryBuffer] = useState(() => new TextBuffer());
   const options = filterLanguages(
-    [...leadingOptions, ...sortRecentFirst(settings.recentLanguages)],
+    [
+      ...leadingOptions,
+      ...sortRecentFirst([value, ...settings.recentLanguages]),
+    ],
     useBufferText(queryBuffer),
   );
 

@@ -68,6 +68,7 @@ export function MessageInput({
                 aria-label="Done typing"
                 isCompact
                 onPress={finishTyping}
+                style={styles.done}
               />
             )}
           </View>
@@ -79,7 +80,13 @@ export function MessageInput({
 
 const styles = StyleSheet.create({
   input: { flex: 1 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+  },
   fixedChips: { flexDirection: 'row', gap: spacing.xs },
+  done: { marginStart: spacing.xs },
   extraChip: { flex: 1, flexDirection: 'row' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../constants/layout';
+import { MIN_TOUCH_TARGET, spacing } from '../../../constants/layout';
+import { usePanelLayout } from '../../KeyboardContext';
 import { useIsPanelShort } from './useIsPanelShort';
 
 interface Props {
@@ -13,9 +14,12 @@ interface Props {
 
 export function PanelFrame({ header, children, controls }: Props): ReactNode {
   const isShort = useIsPanelShort();
+  const isSingleRow = usePanelLayout().height < 2 * MIN_TOUCH_TARGET;
   return (
-    <View style={styles.frame}>
-      {header}
+    <View style={[styles.frame, isSingleRow && styles.row]}>
+      {header ? (
+        <View style={isSingleRow && styles.sideHeader}>{header}</View>
+      ) : null}
       <View style={[styles.body, isShort && styles.row]}>
         <View style={styles.content}>{children}</View>
         {controls ? (
@@ -31,5 +35,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, rowGap: spacing.xs, columnGap: spacing.sm },
   row: { flexDirection: 'row' },
   content: { flex: 1 },
+  sideHeader: { width: '45%', paddingEnd: spacing.sm },
   sideControls: { width: '45%', justifyContent: 'flex-end' },
 });

@@ -1,19 +1,31 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
 import { StatusView } from '../../../components/ui/StatusView';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { usePanelLayout } from '../../KeyboardContext';
 import { PanelScrollView } from './PanelScrollView';
 
-/** A `StatusView` that scrolls where the panel is too short for it. */
+/** A `StatusView` that scrolls if needed. Above the keys, only its title fits. */
 export function PanelStatus(
   props: ComponentProps<typeof StatusView>,
 ): ReactNode {
+  const { isCompact } = usePanelLayout();
+  useAnnouncement(isCompact ? props.title : null);
   return (
     <PanelScrollView contentContainerStyle={styles.content}>
-      <StatusView isCompact {...props} />
+      {isCompact ? (
+        <AppText color="foregroundMuted" style={styles.title}>
+          {props.title}
+        </AppText>
+      ) : (
+        <StatusView isCompact {...props} />
+      )}
     </PanelScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  title: { textAlign: 'center' },
 });

@@ -63,7 +63,7 @@ export function Recorder({ dictation }: Props): ReactNode {
             dictation.startRecording();
           }}
           onStop={dictation.stopRecording}
-          onCancel={dictation.discard}
+          onCancel={dictation.cancelRecording}
         />
         <AppText
           size="small"
