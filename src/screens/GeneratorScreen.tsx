@@ -83,7 +83,7 @@ export function GeneratorScreen({
         <Card style={styles.form}>
           <TextField
             label="What is the template for?"
-            placeholder="Remind a customer that their invoice is overdue"
+            placeholder="For example: remind a customer of an overdue invoice"
             value={prompt}
             lengthLimit={MAX_AI_INPUT_LENGTH}
             multiline

@@ -1,6 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { TextField } from '../components/forms/TextField';
 import { AppBar } from '../components/layout/AppBar';
 import { ScreenLayout } from '../components/layout/ScreenLayout';
@@ -44,6 +44,7 @@ export function KeyboardSetupScreen({
 }: Props): ReactNode {
   const { inputMethod } = usePlatform();
   const status = useKeyboardSetupStatus();
+  const scrollRef = useRef<ScrollView>(null);
   const [trialText, setTrialText] = useState('');
   const isReady = status !== null && status.isEnabled && status.isSelected;
   const doneStepCount = isReady
@@ -80,7 +81,7 @@ export function KeyboardSetupScreen({
       }
       footer={renderMainButton()}
     >
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
         <View>
           <StatusView
             icon={Keyboard}
@@ -108,7 +109,10 @@ export function KeyboardSetupScreen({
           })}
         </ListGroup>
         {isReady && (
-          <Card style={styles.trial}>
+          <Card
+            style={styles.trial}
+            onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          >
             <TextField
               label="Try it here"
               placeholder="Tap here, then open Templates"

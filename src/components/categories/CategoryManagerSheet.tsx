@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Folder from 'lucide-react-native/icons/folder';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -25,7 +26,7 @@ interface Props {
 }
 
 export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
-  const { data: tree } = useCategoryTree(scope);
+  const { data: tree, hasFailed, retry } = useCategoryTree(scope);
   const { addCategory, renameCategory, deleteCategory, reorderCategories } =
     useLibraryActions();
   const [menuCategoryId, setMenuCategoryId] = useState<string | null>(null);
@@ -128,12 +129,16 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
       }
     >
       {tree && renderSiblings(tree.roots)}
+      {hasFailed && (
+        <StatusView icon={CircleAlert} title="Couldn’t load your categories">
+          <Button label="Try again" onPress={retry} />
+        </StatusView>
+      )}
       {tree?.roots.length === 0 && form === null && (
         <StatusView
           icon={Folder}
           title="No categories yet"
           message="Group your templates, up to three levels deep."
-          isCompact
         />
       )}
     </Sheet>

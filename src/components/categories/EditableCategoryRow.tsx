@@ -75,22 +75,22 @@ export function EditableCategoryRow({
         <View style={styles.menu}>
           <Chip icon={Pencil} label="Rename" onPress={onRename} />
           <Chip icon={Trash} label="Delete" onPress={onDelete} />
-          {moveUp && (
-            <Chip
-              icon={ArrowUp}
-              label="Up"
-              aria-label="Move up"
-              onPress={moveUp}
-            />
-          )}
-          {moveDown && (
-            <Chip
-              icon={ArrowDown}
-              label="Down"
-              aria-label="Move down"
-              onPress={moveDown}
-            />
-          )}
+          <IconButton
+            icon={ArrowUp}
+            size="md"
+            color="foreground"
+            label="Move up"
+            isDisabled={!moveUp}
+            onPress={() => moveUp?.()}
+          />
+          <IconButton
+            icon={ArrowDown}
+            size="md"
+            color="foreground"
+            label="Move down"
+            isDisabled={!moveDown}
+            onPress={() => moveDown?.()}
+          />
         </View>
       )}
       <Divider />
@@ -112,7 +112,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
 });

@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { findDropIndex, moveItem } from './reorder';
@@ -40,7 +40,11 @@ export function SortableList<Item extends { id: string }>({
   ): Promise<void> {
     const reorderedItems = moveItem(items, fromIndex, toIndex);
     setUnsaved({ base: savedItems, items: reorderedItems });
-    if (!(await onReorder(reorderedItems))) {
+    if (await onReorder(reorderedItems)) {
+      AccessibilityInfo.announceForAccessibility(
+        `Moved to position ${toIndex + 1} of ${items.length}`,
+      );
+    } else {
       setUnsaved(undefined);
     }
   }

@@ -71,7 +71,7 @@ export function BodyField({
       <TextField
         ref={inputRef}
         label="Message"
-        placeholder="Hi {{name}}, thanks for getting in touch."
+        placeholder="Write your reply. The keyboard asks you for each fill-in field, such as {{name}} or {{day|tomorrow}}."
         value={value}
         lengthLimit={MAX_BODY_LENGTH}
         errorMessage={errorMessage}

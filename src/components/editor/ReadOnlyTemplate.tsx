@@ -54,7 +54,7 @@ export function ReadOnlyTemplate({
     >
       <ScrollContent>
         <Notice
-          message="Only managers can change company templates"
+          message="Only managers can edit this template"
           severity="info"
           icon={Lock}
         />

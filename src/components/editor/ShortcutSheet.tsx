@@ -1,5 +1,5 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import Slash from 'lucide-react-native/icons/slash';
+import Zap from 'lucide-react-native/icons/zap';
 import { useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { spacing } from '../../constants/layout';
@@ -43,8 +43,8 @@ function ShortcutField(props: FieldProps & { ref: Ref<TextInput> }): ReactNode {
     <TextField
       {...props}
       label="Shortcut"
-      icon={Slash}
-      placeholder="delay"
+      icon={Zap}
+      placeholder="For example: delay"
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="done"

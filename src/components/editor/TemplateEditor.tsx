@@ -138,7 +138,7 @@ export function TemplateEditor({
         <Card style={styles.fields}>
           <TextField
             label="Title"
-            placeholder="Delay notice"
+            placeholder="For example: Delay notice"
             value={draft.title}
             lengthLimit={MAX_TITLE_LENGTH}
             errorMessage={errors.title}

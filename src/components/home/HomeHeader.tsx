@@ -14,6 +14,8 @@ import { SyncStatusLine } from './SyncStatusLine';
 
 /** The tabs and the search field share a line where both fit at this width, as in landscape. */
 const MIN_FILTER_WIDTH = 280;
+/** The header does not scroll, and its title is large already. */
+const MAX_TITLE_SCALE = 1.2;
 
 interface Props {
   tab: HomeTab;
@@ -43,29 +45,29 @@ export function HomeHeader({
             role="heading"
             size="display"
             weight="bold"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.title}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             Templates
           </AppText>
-          {onManageCategories && (
+          <View style={styles.actions}>
+            {onManageCategories && (
+              <IconButton
+                icon={FolderCog}
+                label="Manage categories"
+                onPress={onManageCategories}
+              />
+            )}
             <IconButton
-              icon={FolderCog}
-              label="Manage categories"
-              onPress={onManageCategories}
+              icon={Sparkles}
+              label="Generate a template"
+              onPress={onGenerate}
             />
-          )}
-          <IconButton
-            icon={Sparkles}
-            label="Generate a template"
-            onPress={onGenerate}
-          />
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={onOpenSettings}
-          />
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={onOpenSettings}
+            />
+          </View>
         </View>
         <SyncStatusLine />
       </View>
@@ -99,11 +101,12 @@ const styles = StyleSheet.create({
   },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginEnd: -spacing.md,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1 },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   filter: { flexGrow: 1, flexBasis: MIN_FILTER_WIDTH },
 });

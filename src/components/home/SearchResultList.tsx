@@ -8,12 +8,6 @@ import { StatusView } from '../ui/StatusView';
 import type { HomeTab } from './homeTabs';
 import { PagedList } from './PagedList';
 
-const SEARCHED_TEMPLATES = {
-  personal: 'your personal templates',
-  company: 'the company’s templates',
-  favorites: 'your favorites',
-};
-
 interface Props {
   query: string;
   tab: HomeTab;
@@ -46,7 +40,7 @@ export function SearchResultList({
         <StatusView
           icon={SearchX}
           title="No matches"
-          message={`Nothing in ${SEARCHED_TEMPLATES[tab]} has these words. Try fewer words or another tab.`}
+          message="Try fewer words, or search another tab."
         />
       }
     />

@@ -6,15 +6,21 @@ import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 
+const TEXT_BUTTON_WIDTH = 76;
+/** The title shares its line with the buttons. */
+const MAX_FONT_SCALE = 1.3;
+
 type Props = { title: string; trailing?: ReactNode } & (
   { onBack: () => void } | { leading: ReactNode }
 );
 
 export function AppBar(props: Props): ReactNode {
+  // Both sides are equally wide, which centers the title.
+  const minWidth = 'leading' in props ? TEXT_BUTTON_WIDTH : MIN_TOUCH_TARGET;
   return (
     <View>
       <View style={styles.bar}>
-        <View style={styles.leading}>
+        <View style={{ minWidth }}>
           {'leading' in props ? (
             props.leading
           ) : (
@@ -30,19 +36,17 @@ export function AppBar(props: Props): ReactNode {
           role="heading"
           size="heading"
           weight="semibold"
-          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {props.title}
         </AppText>
-        <View style={styles.trailing}>{props.trailing}</View>
+        <View style={[styles.trailing, { minWidth }]}>{props.trailing}</View>
       </View>
       <Divider />
     </View>
   );
 }
-
-const side = { flexGrow: 1, minWidth: MIN_TOUCH_TARGET };
 
 const styles = StyleSheet.create({
   bar: {
@@ -51,7 +55,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: spacing.xs,
   },
-  leading: { ...side, alignItems: 'flex-start' },
-  title: { flexShrink: 1 },
-  trailing: { ...side, alignItems: 'flex-end' },
+  title: { flex: 1, textAlign: 'center' },
+  trailing: { alignItems: 'flex-end' },
 });

@@ -13,7 +13,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing } from '../../constants/layout';
+import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn } from '../layout/contentColumn';
 import { AppText } from '../ui/AppText';
@@ -130,7 +130,19 @@ export function Sheet({
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
               {children}
             </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              // It scrolls when it alone is too tall, as above the keyboard in landscape.
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={[
+                  styles.footer,
+                  { maxHeight: maxHeight && maxHeight - MIN_TOUCH_TARGET },
+                ]}
+                contentContainerStyle={styles.footerContent}
+              >
+                {footer}
+              </ScrollView>
+            ) : null}
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -194,7 +206,8 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: {
+  footer: { flexGrow: 0, flexShrink: 0 },
+  footerContent: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -40,6 +40,7 @@ export const TemplateRow = memo(function TemplateRow({
   previewLines,
   depth = 0,
 }: Props) {
+  const isWrapping = previewLines === undefined;
   return (
     <View style={styles.row}>
       <Touchable
@@ -49,11 +50,11 @@ export const TemplateRow = memo(function TemplateRow({
           { paddingStart: spacing.md + depth * spacing.lg },
         ]}
       >
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, isWrapping && styles.wrappingLine]}>
           <AppText
             weight="semibold"
             numberOfLines={previewLines}
-            style={styles.title}
+            style={styles.shrinking}
           >
             <HighlightedText
               text={template.title}
@@ -61,7 +62,7 @@ export const TemplateRow = memo(function TemplateRow({
             />
           </AppText>
           {template.shortcut !== null && (
-            <View style={styles.shortcut}>
+            <View style={isWrapping ? styles.shrinking : styles.clippedTag}>
               <Tag label={`/${template.shortcut}`} />
             </View>
           )}
@@ -86,8 +87,13 @@ export const TemplateRow = memo(function TemplateRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  content: { flex: 1, justifyContent: 'center', paddingVertical: 10 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
-  shortcut: { maxWidth: '40%' },
+  content: { flex: 1, gap: 2, justifyContent: 'center', paddingVertical: 10 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  wrappingLine: { flexWrap: 'wrap' },
+  shrinking: { flexShrink: 1 },
+  clippedTag: { maxWidth: '40%' },
 });

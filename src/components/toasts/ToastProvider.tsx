@@ -5,10 +5,12 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useNotices } from '../../hooks/useNotices';
+import { useIsMotionReduced } from '../ui/useIsMotionReduced';
 import { ToastCard } from './ToastCard';
 import { ToastContext, type ToastContent } from './ToastContext';
 
 const VISIBLE_MS = { success: 2000, info: 7000, error: 7000 };
+const SLIDE_MS = 180;
 /** Clears the floating button and a screen's footer. */
 const BOTTOM_OFFSET = 84;
 
@@ -25,6 +27,7 @@ interface Props {
 /** Shows toasts one at a time: the library replaces the visible one, which would hide a conflict. */
 export function ToastProvider({ children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   const [queue, setQueue] = useState<ToastContent[]>([]);
   const currentToast = queue[0];
   const showToast = useCallback((toast: ToastContent) => {
@@ -55,6 +58,10 @@ export function ToastProvider({ children }: Props): ReactNode {
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
         avoidKeyboard={false}
         swipeable={false}
+        animationConfig={{
+          type: 'timing',
+          duration: isMotionReduced ? 0 : SLIDE_MS,
+        }}
       />
     </ToastContext>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { radii } from '../../constants/layout';
+import { useTheme } from '../../theme/ThemeContext';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
@@ -11,23 +12,21 @@ interface Props {
 
 /** One row of a virtualized list, drawn as its slice of a `ListGroup`. */
 export function GroupedRow({ isFirst, isLast, children }: Props): ReactNode {
+  const { borderWidth } = useTheme().outline;
+  const topRadius = isFirst ? radii.md : 0;
+  const bottomRadius = isLast ? radii.md : 0;
+  const edges = {
+    borderTopWidth: isFirst ? borderWidth : 0,
+    borderTopLeftRadius: topRadius,
+    borderTopRightRadius: topRadius,
+    borderBottomWidth: isLast ? borderWidth : 0,
+    borderBottomLeftRadius: bottomRadius,
+    borderBottomRightRadius: bottomRadius,
+  };
   return (
-    <Card style={[!isFirst && styles.openTop, !isLast && styles.openBottom]}>
+    <Card style={edges}>
       {!isFirst && <Divider />}
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  openTop: {
-    borderTopWidth: 0,
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
-  },
-  openBottom: {
-    borderBottomWidth: 0,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-});

@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const THUMB_INSET = 3;
-/** Segments share one line, so their labels scale less than other text. */
+/** Keeps the segments on one line on most phones. */
 const MAX_FONT_SCALE = 1.3;
 
 export interface Segment<Value> {
@@ -56,7 +56,10 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.segment}
+            style={[
+              styles.segment,
+              { minWidth: `${Math.floor(100 / segments.length)}%` },
+            ]}
           >
             <View
               style={[
@@ -89,8 +92,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.md },
-  segment: { flex: 1, padding: THUMB_INSET },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.md },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: THUMB_INSET },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,0 +1,79 @@
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import {
+  closeSheet,
+  dragBy,
+  getButton,
+  getTextbox,
+  waitForSheet,
+} from './appActions';
+
+const ROW_HEIGHT = 49;
+
+function listCategoryNames({ app }: Phone) {
+  return app
+    .getByRole('button', { name: /^Options for/ })
+    .evaluateAll(buttons =>
+      buttons.map(button => button.ariaLabel!.replace('Options for ', '')),
+    );
+}
+
+async function openManager(phone: Phone) {
+  await getButton(phone, 'Manage categories').click();
+  await waitForSheet(phone, 'Personal categories');
+}
+
+test.beforeEach(async ({ phone, company, devApi }) => {
+  await devApi.createTemplates(
+    company.member,
+    'personal',
+    ['Orders > Shipping', 'Orders > Returns', 'Billing'].map(category => ({
+      title: category,
+      body: 'Text',
+      category,
+    })),
+  );
+  await phone.signIn(company.member);
+  await openManager(phone);
+});
+
+test('a dragged category moves with its subcategories and stays there after a restart', async ({
+  phone,
+}) => {
+  const expected = ['Billing', 'Orders', 'Shipping', 'Returns'];
+
+  await dragBy(phone.app.getByTestId('Drag Orders'), 0, ROW_HEIGHT);
+  await expect.poll(() => listCategoryNames(phone)).toEqual(expected);
+  await closeSheet(phone);
+  await phone.waitUntilSynced();
+  await phone.page.reload();
+  await openManager(phone);
+
+  await expect.poll(() => listCategoryNames(phone)).toEqual(expected);
+});
+
+test('a drag past the last sibling keeps the category in its parent', async ({
+  phone,
+}) => {
+  await dragBy(phone.app.getByTestId('Drag Shipping'), 0, 3 * ROW_HEIGHT);
+
+  await expect
+    .poll(() => listCategoryNames(phone))
+    .toEqual(['Orders', 'Returns', 'Shipping', 'Billing']);
+});
+
+test('a renamed category has its new name on Home', async ({ phone }) => {
+  await getButton(phone, 'Options for Billing').click();
+  await getButton(phone, 'Rename').click();
+  await getTextbox(phone, 'Category name').fill('Invoices');
+  await getButton(phone, 'Save').click();
+  await getButton(phone, 'Done').click();
+
+  await expect(getButton(phone, 'Invoices, 1 template')).toBeVisible();
+});
+
+test('a tap on the backdrop closes the sheet', async ({ phone }) => {
+  await getButton(phone, 'Close').click({ position: { x: 100, y: 20 } });
+
+  await expect(phone.app.getByRole('dialog')).toBeHidden();
+});
