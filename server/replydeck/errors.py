@@ -10,6 +10,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+
 _DEFAULT_ERROR_CODES = {
     400: "invalid_request",
     401: "unauthorized",
@@ -60,5 +62,5 @@ def _render_database_outage(error: Exception) -> Response:
 
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_render_error)
-    app.register_error_handler(OperationalError, _render_database_outage)
-    app.register_error_handler(PoolTimeoutError, _render_database_outage)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_type, _render_database_outage)

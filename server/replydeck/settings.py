@@ -1,9 +1,17 @@
 """Configuration, read from environment variables that have the upper-case field names."""
 
 from typing import Annotated, Literal
+from urllib.parse import urlsplit
 
 from flask import current_app
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from replydeck.ai.settings import AiSettings
@@ -54,6 +62,14 @@ class MailSettings(BaseSettings):
 
 class ProductionSettings(Settings, MailSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+
+    @field_validator("public_url")
+    @classmethod
+    def require_https(cls, url: str) -> str:
+        parts = urlsplit(url)
+        if parts.scheme != "https" and parts.hostname not in ("localhost", "127.0.0.1"):
+            raise ValueError("must use https, because sign-in links contain a token")
+        return url
 
 
 def load_production_settings() -> ProductionSettings:

@@ -1,5 +1,6 @@
 """Celery configuration. Tasks take ids as arguments and are safe to run twice."""
 
+import ssl
 from typing import Any
 
 from celery import Celery, Task
@@ -20,9 +21,14 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
+    broker_url = settings.redis_url or "memory://"
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        broker_url=settings.redis_url or "memory://",
+        broker_url=broker_url,
+        # Without this, kombu verifies no certificate.
+        broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED}
+        if broker_url.startswith("rediss:")
+        else None,
         broker_connection_max_retries=None,
         broker_transport_options={
             **REDIS_TIMEOUT_OPTIONS,

@@ -11,6 +11,7 @@ import httpx
 import pytest
 from redis import Redis
 
+from replydeck.accounts.models import Role
 from replydeck.app import MAX_BODY_BYTES
 from tests.actors import build_template_upsert
 from tests.database import connect
@@ -128,6 +129,18 @@ def test_connection_dropped_during_a_push_gets_503_and_the_retry_applies(
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
     assert push_change(stack, member, change).json()["results"][0]["outcome"] == "applied"
+
+
+def test_push_that_waited_for_the_company_lock_sees_a_demotion(
+    stack, manager, database, database_url, executor
+):
+    with connect(database_url) as connection, connection.transaction():
+        connection.execute("SELECT id FROM companies FOR NO KEY UPDATE")
+        push = executor.submit(push_change, stack, manager, build_template_upsert(scope="company"))
+        wait_for_blocked_write(database)
+        manager.set_role(Role.MEMBER)
+
+    assert push.result().json()["code"] == "forbidden"
 
 
 def test_dropped_idle_connections_fail_no_request(stack, member, database):

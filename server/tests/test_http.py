@@ -4,9 +4,11 @@ import logging
 
 import pytest
 
-from replydeck.app import MAX_BODY_BYTES
+from replydeck.app import MAX_BODY_BYTES, create_app
 from replydeck.logs import create_log_formatter
 from replydeck.sync.routes import MAX_PUSH_BYTES
+from tests.conftest import build_settings
+from tests.processes import HOST, find_free_port
 
 FINGERPRINT = ":".join(["AB"] * 32)
 MARKER = "confidential-marker"
@@ -61,6 +63,14 @@ def test_responses_have_security_headers(client, path):
 @pytest.mark.parametrize("path", ["/health/live", "/health/ready"])
 def test_health_checks_pass(client, path):
     assert client.get(path).json == {"status": "ok"}
+
+
+def test_unreachable_database_fails_readiness_but_not_liveness(mailer):
+    settings = build_settings(f"postgresql://{HOST}:{find_free_port()}/replydeck")
+    client = create_app(settings, None, mailer).test_client()
+
+    assert client.get("/health/live").status_code == 200
+    assert client.get("/health/ready").status_code == 503
 
 
 @pytest.mark.parametrize(

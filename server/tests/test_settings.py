@@ -36,6 +36,7 @@ def test_production_names_a_missing_variable(monkeypatch, name):
         ("SECRET_KEY", "too-short-secret"),
         ("DATABASE_URL", "mysql://user:password@localhost"),
         ("PUBLIC_URL", "replydeck.example"),
+        ("PUBLIC_URL", "http://replydeck.example"),
         ("ANDROID_CERTIFICATE_FINGERPRINTS", "AB:CD"),
         ("AI_TIMEOUT_SECONDS", "9999"),
     ],

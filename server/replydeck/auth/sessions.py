@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from apiflask import HTTPTokenAuth
-from sqlalchemy import ColumnElement, delete, select, true
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select, true
 
 from replydeck.accounts.models import User
 from replydeck.auth.models import SignInToken, UserSession
@@ -16,6 +16,16 @@ from replydeck.settings import get_settings
 
 SESSION_LIFETIME = timedelta(days=30)
 _JWT_ALGORITHM = "HS256"
+
+# Built once, because every request runs it.
+_SELECT_USER_AND_SESSION_VALIDITY = select(
+    User,
+    exists().where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.user_id == User.id,
+        UserSession.expires_at > bindparam("now"),
+    ),
+).where(User.id == bindparam("user_id"))
 
 token_auth = HTTPTokenAuth()
 
@@ -63,17 +73,13 @@ def authenticate_session(token: str) -> User:
     and wipes its cache even if the session has expired or was revoked.
     """
     user_id, session_id = _decode_token(token)
-    is_session_valid = (
-        select(UserSession.id)
-        .where(UserSession.id == session_id, UserSession.user_id == user_id)
-        .where(UserSession.expires_at > get_current_time())
-        .exists()
-    )
-    row = db.session.execute(select(User, is_session_valid).where(User.id == user_id)).first()
+    parameters = {"user_id": user_id, "session_id": session_id, "now": get_current_time()}
+    row = db.session.execute(_SELECT_USER_AND_SESSION_VALIDITY, parameters).first()
     # Releases the connection, which a slow upload of the request body would otherwise hold.
     db.session.close()
-    user = require_access(row[0] if row else None)
-    if not (row and row[1]):
+    user, is_session_valid = row or (None, False)
+    user = require_access(user)
+    if not is_session_valid:
         raise _create_unauthorized_error()
     return user
 

@@ -5,7 +5,7 @@ from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from replydeck.auth.sessions import authenticate_session
-from replydeck.errors import ApiError
+from replydeck.errors import DATABASE_OUTAGE_ERRORS, ApiError
 from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -20,6 +20,8 @@ def _handle_connect(auth: object = None) -> None:
         user = authenticate_session(token if isinstance(token, str) else "")
     except ApiError as error:
         raise SocketRefusedError(error.code) from error
+    except DATABASE_OUTAGE_ERRORS as error:
+        raise SocketRefusedError("service_unavailable") from error
     join_room(str(user.company_id))
     join_room(str(user.id))
 
