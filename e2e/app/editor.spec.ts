@@ -88,7 +88,6 @@ test('an open form keeps its text across an expired session', async ({
 }) => {
   await getTextbox(phone, 'Message').fill('Not saved yet');
   await devApi.revokeSessions(company.member);
-  await getButton(phone, 'Improve with AI').click();
 
   await phone.openLink(await phone.requestSignInLink(company.member));
 

@@ -1,23 +1,47 @@
 import { expect, test } from '../support/fixtures';
-import { getRow } from './appActions';
+import type { Phone } from '../support/Phone';
+import { getButton, getRow } from './appActions';
 
-test('a long list loads to its end while only the visible rows are mounted', async ({
-  phone,
-  company,
-  devApi,
-}) => {
+async function scrollToRow(phone: Phone, title: string) {
+  await getRow(phone, 'Reply 002').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 5000);
+    await expect(getRow(phone, title)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+}
+
+test.beforeEach(async ({ phone, company, devApi }) => {
   const templates = Array.from({ length: 300 }, (_, index) => ({
     title: `Reply ${String(index).padStart(3, '0')}`,
     body: 'Text',
   }));
   await devApi.createTemplates(company.member, 'personal', templates);
   await phone.signIn(company.member);
-  await getRow(phone, 'Reply 002').hover();
+});
 
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 5000);
-    await expect(getRow(phone, 'Reply 299')).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+test('a long list loads to its end while only the visible rows are mounted', async ({
+  phone,
+}) => {
+  await scrollToRow(phone, 'Reply 299');
 
   expect(await phone.app.getByRole('checkbox').count()).toBeLessThan(60);
+});
+
+test('the list behind the editor mounts no further rows', async ({ phone }) => {
+  await getRow(phone, 'Reply 002').click();
+  await getButton(phone, 'Save').hover();
+  await phone.page.waitForTimeout(3000);
+  const stars = phone.app.getByRole('checkbox', { includeHidden: true });
+  expect(await stars.count()).toBeLessThan(60);
+});
+
+test('the list keeps its position while a template is open', async ({
+  phone,
+}) => {
+  await scrollToRow(phone, 'Reply 299');
+  await getRow(phone, 'Reply 299').click();
+
+  await getButton(phone, 'Cancel').click();
+
+  await expect(getRow(phone, 'Reply 299')).toBeInViewport();
 });

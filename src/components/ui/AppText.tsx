@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import type { ColorName } from '../../theme/themes';
@@ -8,6 +8,9 @@ import {
   type FontWeight,
   type TextSize,
 } from '../../theme/typography';
+
+/** Caps the system font scale below it, for a surface that cannot grow. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface Props extends TextProps {
   size?: TextSize;
@@ -23,8 +26,10 @@ export function AppText({
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         textSizes[size],
