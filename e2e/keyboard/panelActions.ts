@@ -36,7 +36,6 @@ export async function chooseOption(phone: Phone, chip: string, option: string) {
 export async function typeShortcut(phone: Phone, shortcut: string) {
   await phone.tapKey('Symbols');
   await phone.tapKey('/');
-  await phone.tapKey('Letters');
   await phone.typeText(shortcut);
 }
 

@@ -3,6 +3,7 @@ import { select, type SagaGenerator } from 'typed-redux-saga';
 import { ApiError } from '../../services/api/ApiError';
 import { selectIsOnline } from '../device/deviceSlice';
 import { callAuthenticated } from '../session/callAuthenticated';
+import { OFFLINE_MESSAGE } from '../session/errorMessages';
 
 export interface AiFailure {
   message: string;
@@ -23,7 +24,7 @@ export function* callAiService<Value>(
 export function describeAiError(error: unknown): AiFailure {
   const apiError = error instanceof ApiError ? error : null;
   if (apiError?.kind === 'network') {
-    return { message: 'Needs connection', canRetry: true };
+    return { message: OFFLINE_MESSAGE, canRetry: true };
   }
   if (apiError?.status === 422) {
     return { message: 'Request not allowed', canRetry: false };

@@ -138,7 +138,7 @@ export function FillInPanel({ request }: Props): ReactNode {
                 variant="text"
                 icon={ClipboardPaste}
                 isCompact
-                onPress={() => void keyboard.paste(buffer)}
+                onPress={() => keyboard.paste(buffer)}
               />
             )
           }

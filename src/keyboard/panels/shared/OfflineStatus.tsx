@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
+import { OFFLINE_MESSAGE } from '../../../store/session/errorMessages';
 import { useKeyboard } from '../../KeyboardContext';
 import { PanelStatus } from './PanelStatus';
 
@@ -14,7 +15,7 @@ export function OfflineStatus({ hasInput }: Props): ReactNode {
   return (
     <PanelStatus
       icon={WifiOff}
-      title="Needs connection"
+      title={OFFLINE_MESSAGE}
       message={`${prefix}Templates still work offline.`}
     >
       <Button

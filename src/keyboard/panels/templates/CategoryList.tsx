@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import {
   formatCategoryPath,
   SCOPE_LABELS,
+  UNCATEGORIZED_LABEL,
 } from '../../../components/categories/labels';
 import { useCategoryTemplates } from '../../../hooks/useCategoryTemplates';
 import { useCategoryTree } from '../../../hooks/useCategoryTree';
@@ -29,7 +30,7 @@ export function CategoryList({
   const templates = useCategoryTemplates(scope, categoryId);
   const node =
     categoryId === null ? undefined : tree.data?.nodesById.get(categoryId);
-  const path = [SCOPE_LABELS[scope], ...(node?.path ?? ['Uncategorized'])];
+  const path = [SCOPE_LABELS[scope], ...(node?.path ?? [UNCATEGORIZED_LABEL])];
   const rows = tree.data
     ? createSection(formatCategoryPath(path), [
         ...createCategoryRows(scope, node?.children ?? []),

@@ -48,7 +48,7 @@ export function OverviewList({ onOpen }: Props): ReactNode {
           <Button
             label="Open Replydeck"
             isCompact
-            onPress={() => void appLinks.openUrl('replydeck://home')}
+            onPress={() => appLinks.openUrl('replydeck://home')}
           />
         </PanelStatus>
       }

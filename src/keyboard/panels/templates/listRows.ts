@@ -1,4 +1,7 @@
-import { SCOPE_LABELS } from '../../../components/categories/labels';
+import {
+  SCOPE_LABELS,
+  UNCATEGORIZED_LABEL,
+} from '../../../components/categories/labels';
 import type { CategoryNode, CategoryTree } from '../../../domain/categoryTree';
 import type { Scope, Template } from '../../../domain/records';
 import type { SearchResult } from '../../../domain/search';
@@ -66,7 +69,11 @@ function createScopeSection(scope: Scope, tree: CategoryTree): ListRow[] {
     SCOPE_LABELS[scope],
     createCategoryRows(scope, [
       ...tree.roots,
-      { id: null, name: 'Uncategorized', totalCount: tree.uncategorizedCount },
+      {
+        id: null,
+        name: UNCATEGORIZED_LABEL,
+        totalCount: tree.uncategorizedCount,
+      },
     ]),
   );
 }

@@ -60,7 +60,7 @@ export function TranslationPreview({
           {replaceableContent && (
             <Button
               label="Replace text"
-              onPress={() => void replaceContent(replaceableContent)}
+              onPress={() => replaceContent(replaceableContent)}
             />
           )}
         </ButtonRow>

@@ -35,7 +35,7 @@ export function TranscriptEditor({ buffer, onDiscard }: Props): ReactNode {
           <Button
             label="Insert"
             isDisabled={text.trim() === ''}
-            onPress={() => void insertTranscript()}
+            onPress={() => insertTranscript()}
           />
         </ButtonRow>
       }

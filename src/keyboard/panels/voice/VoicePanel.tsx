@@ -75,7 +75,7 @@ export function VoicePanel(): ReactNode {
         <Button
           label="Open settings"
           isCompact
-          onPress={() => void microphonePermission.openSettings()}
+          onPress={() => microphonePermission.openSettings()}
         />
       </PanelStatus>
     );
