@@ -6,24 +6,43 @@ import {
 } from '../keyboard/typingActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 
 test.use({ isSeeded: true });
 
-test('letters, symbols and popups', async ({ phone, company }) => {
-  await phone.signIn(company.member);
-  await phone.focusField();
-  await captureScreen(phone.messagingApp, 'keys-letters');
+/** Saves the state as it is. `captureScreen` resizes the keys, which cancels a held touch. */
+async function saveScreenshot(phone: Phone, name: string) {
+  if (test.info().project.name === 'screenshots') {
+    const path = `build/screenshots/${name}.png`;
+    await phone.messagingApp.screenshot({ path });
+  }
+}
 
+test('popups', async ({ phone }) => {
+  await phone.focusField();
   await holdKey(phone, 'O');
   await expect(phone.keyboard.getByTestId('key-alternates')).toBeVisible();
-  await captureScreen(phone.messagingApp, 'keys-alternates');
+  await saveScreenshot(phone, 'keys-alternates');
   await phone.page.mouse.up();
 
   await holdKey(phone, 'g');
   await expect(phone.keyboard.getByTestId('key-preview')).toBeVisible();
-  await captureScreen(phone.messagingApp, 'keys-preview');
-  await phone.page.mouse.up();
+  await saveScreenshot(phone, 'keys-preview');
+});
 
+test('tablet', async ({ phone }) => {
+  await phone.focusField();
+  await phone.messagingApp.evaluate(frame => frame.classList.add('fullscreen'));
+  await expect
+    .poll(async () => (await phone.getKeyboardButton('Q').boundingBox())?.width)
+    .toBeGreaterThan(90);
+  await saveScreenshot(phone, 'keys-tablet');
+});
+
+test('letters and symbols', async ({ phone, company }) => {
+  await phone.signIn(company.member);
+  await phone.focusField();
+  await captureScreen(phone.messagingApp, 'keys-letters');
   await phone.tapKey('Symbols');
   await captureScreen(phone.messagingApp, 'keys-symbols');
   await phone.tapKey('More symbols');

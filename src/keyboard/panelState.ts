@@ -5,7 +5,7 @@ import type { TextBuffer } from './input/TextBuffer';
 import { useKeyboard, useKeyboardState } from './KeyboardContext';
 import { useContainerState } from './useContainerState';
 
-export function usePanelMemory(): PanelMemory {
+function usePanelMemory(): PanelMemory {
   return useKeyboardState(state => state.memory);
 }
 

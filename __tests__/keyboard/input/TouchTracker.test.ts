@@ -105,6 +105,16 @@ describe('overlapping touches', () => {
     expect(inputMethod.text).toBe('UPSx');
   });
 
+  test('a held Shift also capitalizes at the start of a sentence', async () => {
+    const { touches, getCenter, tapKeys, inputMethod } = await openKeyboard(
+      sampleFields.chat,
+    );
+    touches.startTouch(1, getCenter('shift'));
+    tapKeys('o', 'k');
+    touches.endTouch(1, getCenter('shift'));
+    expect(inputMethod.text).toBe('OK');
+  });
+
   test('a letter that is still down is typed before Backspace acts', async () => {
     const { touches, getCenter, tapKeys, inputMethod } = await openKeyboard(
       sampleFields.search,

@@ -186,6 +186,12 @@ describe('symbol pages', () => {
     expect(inputMethod.text).toBe('4.5 kg');
   });
 
+  test('close after a slash that starts a shortcut, but not inside a date', async () => {
+    const { tapKeys, inputMethod } = await openKeyboard();
+    tapKeys('symbols', ...'1/2 ', 'symbols', ...'/hi');
+    expect(inputMethod.text).toBe('1/2 /hi');
+  });
+
   test('have the key that switches to the next keyboard', async () => {
     const { tapKeys, inputMethod } = await openKeyboard();
     tapKeys('symbols', 'switchKeyboard');

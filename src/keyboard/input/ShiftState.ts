@@ -9,6 +9,7 @@ export class ShiftState {
 
   private isHeld = false;
   private hasTextChangedWhileHeld = false;
+  private turnsOffOnRelease = false;
   private automaticMode: ShiftMode = 'off';
   private lastPressTime = -Infinity;
 
@@ -22,18 +23,24 @@ export class ShiftState {
     this.lastPressTime = isDoubleTap ? -Infinity : now;
     this.isHeld = true;
     this.hasTextChangedWhileHeld = false;
-    const toggledMode = this.isActive ? 'off' : 'on';
-    this.state.update({ mode: isDoubleTap ? 'locked' : toggledMode });
+    // A held Shift capitalizes even if it was already on, so it turns off only on release.
+    this.turnsOffOnRelease = this.isActive && !isDoubleTap;
+    if (!this.turnsOffOnRelease) {
+      this.state.update({ mode: isDoubleTap ? 'locked' : 'on' });
+    }
   }
 
   release(): void {
     this.isHeld = false;
     if (this.hasTextChangedWhileHeld) {
       this.applyAutomaticMode();
+    } else if (this.turnsOffOnRelease) {
+      this.state.update({ mode: 'off' });
     }
   }
 
   lock(): void {
+    this.turnsOffOnRelease = false;
     this.state.update({ mode: 'locked' });
   }
 

@@ -134,7 +134,8 @@ export class TypingController {
 
   private typeText(text: string, touch: Point | null): void {
     this.editTarget(target => this.suggestions.typeText(target, text, touch));
-    if (TEXTS_BEFORE_LETTERS.includes(text)) {
+    const startsShortcut = this.suggestions.state.get().shortcutTrigger === '/';
+    if (startsShortcut || TEXTS_BEFORE_LETTERS.includes(text)) {
       this.setPage('letters');
     }
   }

@@ -74,6 +74,14 @@ const VARIANT_KEY_TEXTS: Partial<Record<FieldVariant, string>> = {
   url: '/',
 };
 
+/** Its long press starts a template shortcut without leaving the letters. */
+const COMMA_KEY: CharacterKey = {
+  type: 'character',
+  text: ',',
+  alternates: ['/'],
+  hint: '/',
+};
+
 function createCharacterKey(
   text: string,
   alternatesByText = SYMBOL_ALTERNATES,
@@ -94,7 +102,10 @@ function createBottomRow(page: KeyPage, variant: FieldVariant): KeyRow {
     columnCount: 10,
     keys: [
       { type: 'page', page: isLetterPage ? 'symbols' : 'letters', width: 1.5 },
-      { ...createCharacterKey(variantText ?? ','), isSecondary: true },
+      {
+        ...(variantText ? createCharacterKey(variantText) : COMMA_KEY),
+        isSecondary: true,
+      },
       { type: isLetterPage ? 'emoji' : 'switchKeyboard' },
       { type: 'space', width: 'fill' },
       {

@@ -47,7 +47,6 @@ export const Toolbar = memo(function Toolbar() {
             key={name}
             icon={isOpen ? ChevronLeft : icon}
             label={label}
-            isHighlighted={isOpen}
             isExpanded={isOpen}
             isDisabled={!isActionAllowed(name, restriction)}
             onPress={() =>
@@ -72,7 +71,7 @@ export const Toolbar = memo(function Toolbar() {
         <ToolbarButton
           icon={Undo2}
           label="Undo"
-          isHighlighted
+          color="primary"
           onPress={() => keyboard.undoEdit()}
         />
       )}

@@ -6,6 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { radii, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme/ThemeContext';
+import type { ColorName } from '../../theme/themes';
 
 /** The toolbar has a fixed height and six actions, which larger text would push out. */
 export const MAX_BAR_FONT_SCALE = 1.2;
@@ -14,8 +15,8 @@ interface Props {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  /** Draws the label next to the icon, in a tinted pill. */
-  isHighlighted?: boolean;
+  color?: ColorName;
+  /** Whether its panel is open, which draws the label in a tinted pill. */
   isExpanded?: boolean;
   isDisabled?: boolean;
 }
@@ -24,7 +25,7 @@ export function ToolbarButton({
   icon,
   label,
   onPress,
-  isHighlighted = false,
+  color,
   isExpanded,
   isDisabled = false,
 }: Props): ReactNode {
@@ -35,9 +36,9 @@ export function ToolbarButton({
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, !isHighlighted && styles.iconButton]}
+      style={[styles.button, !isExpanded && styles.iconButton]}
     >
-      {isHighlighted ? (
+      {isExpanded ? (
         <View
           style={[
             styles.pill,
@@ -56,7 +57,7 @@ export function ToolbarButton({
           </AppText>
         </View>
       ) : (
-        <Icon icon={icon} size="lg" />
+        <Icon icon={icon} size="lg" color={color} />
       )}
     </Touchable>
   );

@@ -19,25 +19,36 @@ export const TopBar = memo(function TopBar() {
   );
   const templates = useShortcutMatches(shortcutTrigger?.slice(1) ?? null);
   const hasShortcuts = shortcutTrigger !== null && templates.length > 0;
-  if (!hasShortcuts && words === null) {
-    return <Toolbar />;
-  }
+  const hasSuggestions = hasShortcuts || words !== null;
   return (
-    <View role="group" aria-label="Suggestions" style={styles.bar}>
-      <IconButton
-        icon={LayoutGrid}
-        label="Show toolbar"
-        onPress={() => suggestions.reset()}
-      />
-      {hasShortcuts && (
-        <ShortcutSuggestions templates={templates} trigger={shortcutTrigger} />
+    <>
+      {/* It stays mounted, because it returns after every word. */}
+      <View style={hasSuggestions ? styles.hidden : styles.toolbar}>
+        <Toolbar />
+      </View>
+      {hasSuggestions && (
+        <View role="group" aria-label="Suggestions" style={styles.bar}>
+          <IconButton
+            icon={LayoutGrid}
+            label="Show toolbar"
+            onPress={() => suggestions.reset()}
+          />
+          {hasShortcuts && (
+            <ShortcutSuggestions
+              templates={templates}
+              trigger={shortcutTrigger}
+            />
+          )}
+          {words && <WordSuggestions words={words} />}
+        </View>
       )}
-      {words && <WordSuggestions words={words} />}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
+  toolbar: { flex: 1 },
+  hidden: { display: 'none' },
   bar: {
     flex: 1,
     flexDirection: 'row',
