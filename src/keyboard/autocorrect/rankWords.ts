@@ -11,7 +11,7 @@ export interface Ranking {
   isConfident: boolean;
 }
 
-const MIN_CORRECTION_PROBABILITY = 0.7;
+const MIN_CORRECTION_PROBABILITY = 0.75;
 
 function sortByCost(matches: [string, number][]): string[] {
   return matches
