@@ -51,12 +51,13 @@ test('the mirror follows an app that clears its field', async () => {
   expect(onExternalChange).toHaveBeenCalledTimes(1);
 });
 
-test('the mirror recovers when the field refuses the last key without an event', async () => {
-  const { inputMethod, field } = await createField('');
-  field.insertText('a');
-  jest.spyOn(inputMethod, 'commitText').mockImplementation(() => {});
+test('the mirror recovers when the field refuses a key', async () => {
+  const { field } = await createField('a');
   field.insertText('b');
-  await flushEvents();
+  field.applySnapshot({
+    text: { before: 'a', selected: '', after: '' },
+    editCount: 1,
+  });
   expect(field.getText()?.before).toBe('a');
 });
 

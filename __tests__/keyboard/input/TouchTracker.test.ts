@@ -115,6 +115,14 @@ describe('overlapping touches', () => {
     expect(inputMethod.text).toBe('OK');
   });
 
+  test('a second finger on the bar above the keys types nothing', async () => {
+    const { touches, getCenter, tapPoint, inputMethod } = await openKeyboard();
+    touches.startTouch(1, getCenter('a'));
+    tapPoint({ x: 100, y: -24 });
+    touches.endTouch(1, getCenter('a'));
+    expect(inputMethod.text).toBe('a');
+  });
+
   test('a letter that is still down is typed before Backspace acts', async () => {
     const { touches, getCenter, tapKeys, inputMethod } = await openKeyboard(
       sampleFields.search,

@@ -48,7 +48,6 @@ export class EditorField implements TextTarget {
   private mirror: SurroundingText | null = null;
   private readonly changes = new StateContainer({ revision: 0 });
   private sentEditCount = 0;
-  private isRefreshing = false;
 
   /** @param onExternalChange Called when the field differs from the mirror. */
   constructor(
@@ -69,8 +68,7 @@ export class EditorField implements TextTarget {
 
   applySnapshot({ text, editCount }: TextSnapshot): void {
     if (editCount < this.sentEditCount) {
-      // The edits in flight may have no effect, and then no event follows.
-      void this.refreshMirror();
+      // Another snapshot follows the edits in flight.
       return;
     }
     if (isSameText(this.mirror, text)) {
@@ -146,15 +144,10 @@ export class EditorField implements TextTarget {
   }
 
   private async refreshMirror(): Promise<void> {
-    if (this.isRefreshing) {
-      return;
-    }
-    this.isRefreshing = true;
-    const editCount = this.sentEditCount;
-    const text = await this.readText(TEXT_EVENT_LENGTH);
-    this.isRefreshing = false;
-    // A read runs after every edit that was sent before it.
-    this.applySnapshot({ text, editCount });
+    const { sessionId } = this.editor;
+    this.applySnapshot(
+      await this.inputMethod.readText(sessionId, TEXT_EVENT_LENGTH),
+    );
   }
 
   private sendKey(key: EditorKey, expectedText: SurroundingText | null): void {

@@ -21,6 +21,7 @@ const MIN_REPEAT_INTERVAL_MS = 25;
 const REPEAT_ACCELERATION = 0.92;
 /** How far a finger must leave a key's cell to select another: fast thumbs drift. */
 const KEY_HYSTERESIS_DP = 16;
+const TOP_EDGE_TOLERANCE_DP = 8;
 export const CURSOR_SLIDE_THRESHOLD_DP = 24;
 export const CURSOR_STEP_DP = 10;
 
@@ -68,7 +69,8 @@ export class TouchTracker {
       touch.isChord = true;
     });
     const key = findKeyAt(this.getGeometry(), point);
-    if (key === undefined) {
+    // A second finger arrives here even if it lands on the bar above the keys.
+    if (key === undefined || point.y < -TOP_EDGE_TOLERANCE_DP) {
       return;
     }
     const touch: Touch = {

@@ -112,6 +112,7 @@ export function CaretText({
       ref={scrollViewRef}
       horizontal={!isMultiline}
       nestedScrollEnabled
+      tabIndex={0}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
