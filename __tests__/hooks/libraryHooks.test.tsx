@@ -63,7 +63,9 @@ describe('a paged list', () => {
   test('is empty as soon as the session expires', async () => {
     const { device, result } = await renderFirstPage();
 
-    act(() => void device.dispatch(sessionExpired()));
+    act(() => {
+      device.dispatch(sessionExpired());
+    });
 
     expect(result.current.items).toEqual([]);
   });

@@ -1,9 +1,7 @@
 /** @jest-environment node */
 import { v4 as createUuid } from 'uuid';
-import {
-  SqlJsDatabase,
-  type DatabaseFile,
-} from '../../../dev/fakes/SqlJsDatabase';
+import { MemoryFile } from '../../../dev/fakes/MemoryFile';
+import { SqlJsDatabase } from '../../../dev/fakes/SqlJsDatabase';
 import { signOut } from '../../../src/store/session/accountThunks';
 import { TestDevice } from '../../support/TestDevice';
 import { startStore } from '../../support/signedInStore';
@@ -91,17 +89,12 @@ test.each([
 ])(
   'a cache file with a corrupt %s is downloaded again',
   async (_part, offset) => {
-    let bytes: Uint8Array | null = null;
-    const file: DatabaseFile = {
-      readBytes: async () => bytes,
-      writeBytes: async newBytes => void (bytes = newBytes),
-      deleteBytes: async () => void (bytes = null),
-    };
+    const file = new MemoryFile();
     const { store, services } = await startDeviceWithTemplate({
       database: new SqlJsDatabase({ file }),
     });
     store.stop();
-    bytes!.fill(0xff, offset);
+    file.bytes!.fill(0xff, offset);
 
     const newServices = { ...services, database: new SqlJsDatabase({ file }) };
     const device = new TestDevice(await startStore(newServices), newServices);

@@ -1,6 +1,7 @@
 import {
   create,
   isAxiosError,
+  type AxiosError,
   type AxiosInstance,
   type AxiosResponse,
 } from 'axios';
@@ -20,13 +21,18 @@ function requireApiResponse(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
+/** On Android, React Native reports its timeout as a network error with this text. */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+}
+
 function throwApiError(error: unknown): never {
   if (!isAxiosError<ErrorResponse>(error)) {
     throw error;
   }
   const { response } = error;
   if (!response) {
-    throw new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+    throw new ApiError(isTimeout(error) ? 'timeout' : 'network');
   }
   const body = hasJsonBody(response) ? response.data : undefined;
   throw new ApiError('http', response.status, body);

@@ -2,6 +2,8 @@
 // connects, does not evaluate socket.io.
 import { io } from 'socket.io-client';
 
+const REFUSAL_RETRY_DELAY_MS = 15_000;
+
 /** Calls `onChange` whenever the server can have something to pull. Returns the disconnect function. */
 export function connectChangeSocket(
   baseUrl: string,
@@ -19,13 +21,17 @@ export function connectChangeSocket(
   });
   socket.on('connect', onChange);
   socket.on('templates_changed', onChange);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   socket.on('connect_error', () => {
-    // The server refused the session, and a pull finds out why.
+    // socket.io does not retry a connection that the server refused. A pull finds
+    // out whether the session has ended; if it has not, the refusal was an outage.
     if (!socket.active) {
       onChange();
+      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
     }
   });
   return () => {
+    clearTimeout(retryTimer);
     socket.disconnect();
   };
 }
