@@ -48,6 +48,8 @@ function buildBytecode(): string {
       '--platform=android',
       '--dev=false',
       '--minify=false',
+      // Cached worklets can hold development source maps: the cache key omits NODE_ENV.
+      '--reset-cache',
       `--entry-file=${ENTRY_FILE}`,
       `--bundle-output=${bundlePath}`,
       `--assets-dest=${OUTPUT_DIRECTORY}`,
