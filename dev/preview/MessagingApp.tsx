@@ -1,4 +1,9 @@
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { sampleFields } from '../fakes/sampleFields';
 import { ChatView } from './ChatView';
@@ -28,6 +33,13 @@ export function MessagingApp({ services, keyboard }: Props): ReactNode {
     inputMethod.stateChanges.subscribe(listener);
   const editor = useSyncExternalStore(subscribe, () => inputMethod.editor);
   const frame = useSyncExternalStore(subscribe, () => inputMethod.frame);
+
+  // Android keeps the focused field above the keyboard.
+  useEffect(() => {
+    document
+      .querySelector('.host-field:focus')
+      ?.scrollIntoView({ block: 'nearest' });
+  }, [editor, frame]);
 
   return (
     <div className="messaging-app">

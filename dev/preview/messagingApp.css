@@ -86,6 +86,7 @@
     15px/21px Inter-Regular,
     sans-serif;
   resize: none;
+  scroll-margin: 12px;
   field-sizing: content;
 }
 
