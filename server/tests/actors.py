@@ -5,9 +5,12 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from flask.testing import FlaskClient
+from sqlalchemy import update
 
 from replydeck.accounts import service
 from replydeck.accounts.models import User
+from replydeck.auth.models import UserSession
+from replydeck.clock import get_current_time
 from replydeck.extensions import db
 
 
@@ -48,6 +51,19 @@ class Actor:
     def deactivate(self):
         with self.client.application.app_context():
             service.deactivate_user(db.session.get_one(User, self.id))
+
+    def revoke_sessions(self):
+        with self.client.application.app_context():
+            service.revoke_sessions(db.session.get_one(User, self.id))
+
+    def sign_out(self):
+        assert self.client.post("/auth/sign-out").status_code == 204
+
+    def expire_sessions(self):
+        with self.client.application.app_context():
+            statement = update(UserSession).where(UserSession.user_id == self.id)
+            db.session.execute(statement.values(expires_at=get_current_time()))
+            db.session.commit()
 
     def list_templates(self):
         return [template for template in self.pull()["templates"] if not template["deleted"]]

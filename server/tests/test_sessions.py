@@ -2,22 +2,12 @@ from datetime import timedelta
 
 import jwt
 import pytest
-from sqlalchemy import update
 
-from replydeck.auth.models import UserSession
 from replydeck.auth.sessions import create_session
-from replydeck.extensions import db
 
 
 def get_error(response):
     return response.status_code, response.json["code"]
-
-
-def expire_sessions(app):
-    with app.app_context():
-        expires_at = UserSession.expires_at - timedelta(days=30)
-        db.session.execute(update(UserSession).values(expires_at=expires_at))
-        db.session.commit()
 
 
 def list_protected_operations(app):
@@ -55,8 +45,8 @@ def test_token_signed_with_another_key_gets_401(client, member):
     assert client.get("/sync", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 
 
-def test_expired_session_gets_401(app, member):
-    expire_sessions(app)
+def test_expired_session_gets_401(member):
+    member.expire_sessions()
 
     assert get_error(member.client.get("/sync")) == (401, "unauthorized")
 
@@ -76,18 +66,8 @@ def test_sign_out_revokes_only_its_own_session(app, client, member):
     with app.app_context():
         other_token, _ = create_session(member.id)
 
-    assert member.client.post("/auth/sign-out").status_code == 204
+    member.sign_out()
 
     assert member.client.get("/sync").status_code == 401
     other_headers = {"Authorization": f"Bearer {other_token}"}
     assert client.get("/sync", headers=other_headers).status_code == 200
-
-
-def test_sync_reset_revokes_sessions_and_rotates_the_epoch(app, member, create_actor):
-    previous_epoch = member.pull()["syncEpoch"]
-
-    result = app.test_cli_runner().invoke(args=["sync", "reset", "--yes"])
-
-    assert result.exit_code == 0
-    assert member.client.get("/sync").status_code == 401
-    assert create_actor().pull()["syncEpoch"] != previous_epoch

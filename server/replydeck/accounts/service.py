@@ -6,9 +6,9 @@ from email_validator import EmailNotValidError, validate_email
 from sqlalchemy import select
 
 from replydeck.accounts.models import Company, Role, User
-from replydeck.auth.sessions import delete_credentials
+from replydeck.auth.sessions import delete_user_credentials
 from replydeck.extensions import db
-from replydeck.sync.events import notify_room
+from replydeck.sync.events import notify_sessions, notify_users
 
 
 class AccountError(ValueError):
@@ -56,8 +56,10 @@ def create_user(
 
 
 def set_role(user: User, role: Role) -> None:
+    user_id = user.id
     user.role = role
-    _commit_and_notify(user)
+    db.session.commit()
+    notify_users([user_id])
 
 
 def deactivate_user(user: User) -> None:
@@ -73,11 +75,7 @@ def reactivate_user(user: User) -> None:
 
 
 def revoke_sessions(user: User) -> None:
-    delete_credentials(user.id)
-    _commit_and_notify(user)
-
-
-def _commit_and_notify(user: User) -> None:
-    user_id = user.id
+    session_ids = delete_user_credentials(user.id)
     db.session.commit()
-    notify_room(user_id)
+    # This last event makes each open app pull, and so learn that it is signed out.
+    notify_sessions(session_ids)

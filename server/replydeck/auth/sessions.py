@@ -1,11 +1,12 @@
 """Sessions: a signed JWT that names a user and a revocable row."""
 
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
 from apiflask import HTTPTokenAuth
-from sqlalchemy import ColumnElement, bindparam, delete, exists, select, true
+from sqlalchemy import bindparam, delete, exists, select
 
 from replydeck.accounts.models import User
 from replydeck.auth.models import SignInToken, UserSession
@@ -30,6 +31,11 @@ _SELECT_USER_AND_SESSION_VALIDITY = select(
 token_auth = HTTPTokenAuth()
 
 
+class SessionClaims(NamedTuple):
+    user_id: UUID
+    session_id: UUID
+
+
 def _load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), _JWT_ALGORITHM)
 
@@ -49,13 +55,13 @@ def _create_unauthorized_error() -> ApiError:
     return ApiError(401, "unauthorized", message, headers={"WWW-Authenticate": "Bearer"})
 
 
-def _decode_token(token: str) -> tuple[UUID, UUID]:
-    """Return the user id and session id. Expiry is checked later, against the session row."""
+def decode_session_token(token: str) -> SessionClaims:
+    """Verify the signature only. `authenticate_session` checks expiry against the session row."""
     try:
         claims = jwt.decode(
             token, _load_signing_key(), [_JWT_ALGORITHM], options={"verify_exp": False}
         )
-        return UUID(claims["sub"]), UUID(claims["sid"])
+        return SessionClaims(UUID(claims["sub"]), UUID(claims["sid"]))
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise _create_unauthorized_error() from error
 
@@ -72,7 +78,7 @@ def authenticate_session(token: str) -> User:
     The user is checked before the session, so that the device of a deactivated user receives 403
     and wipes its cache even if the session has expired or was revoked.
     """
-    user_id, session_id = _decode_token(token)
+    user_id, session_id = decode_session_token(token)
     parameters = {"user_id": user_id, "session_id": session_id, "now": get_current_time()}
     row = db.session.execute(_SELECT_USER_AND_SESSION_VALIDITY, parameters).first()
     # Releases the connection, which a slow upload of the request body would otherwise hold.
@@ -95,16 +101,19 @@ def get_current_user() -> User:
 
 
 def revoke_session(token: str) -> None:
-    _, session_id = _decode_token(token)
+    session_id = decode_session_token(token).session_id
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
     db.session.commit()
 
 
-def delete_credentials(user_id: UUID | None) -> None:
-    """Delete the sessions and unused sign-in links of `user_id`, or of all users for None.
+def delete_user_credentials(user_id: UUID) -> list[UUID]:
+    """Delete a user's sign-in tokens and sessions, and return the session ids, uncommitted."""
+    db.session.execute(delete(SignInToken).where(SignInToken.user_id == user_id))
+    statement = delete(UserSession).where(UserSession.user_id == user_id)
+    return list(db.session.scalars(statement.returning(UserSession.id)))
 
-    The caller commits.
-    """
-    for model in (UserSession, SignInToken):
-        condition: ColumnElement[bool] = true() if user_id is None else model.user_id == user_id
-        db.session.execute(delete(model).where(condition))
+
+def delete_all_credentials() -> list[UUID]:
+    """Delete all sign-in tokens and sessions, and return the session ids, uncommitted."""
+    db.session.execute(delete(SignInToken))
+    return list(db.session.scalars(delete(UserSession).returning(UserSession.id)))

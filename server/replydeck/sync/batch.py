@@ -41,8 +41,8 @@ class Batch:
         self.user_id = user.id if user else None
         self.now = get_current_time()
         self.renamed_categories: dict[UUID, Category] = {}
-        # The company and users whose apps are notified after the commit.
-        self.room_ids: set[UUID] = set()
+        # The owners of the changed records. None stands for the company.
+        self.changed_owner_ids: set[UUID | None] = set()
         self._changes = changes
         self._changed_templates: dict[UUID, Template] = {}
         self._last_changed_at = company.last_changed_at
@@ -125,9 +125,9 @@ class Batch:
         self._last_changed_at = max(self._last_changed_at + _CHANGE_STEP, self.now)
         record.changed_at = self._last_changed_at
         if isinstance(record, LibraryRecord):
-            self.room_ids.add(record.owner_user_id or self.company.id)
+            self.changed_owner_ids.add(record.owner_user_id)
         else:
-            self.room_ids.add(record.user_id)
+            self.changed_owner_ids.add(record.user_id)
         if isinstance(record, Template):
             self._changed_templates[record.id] = record
         else:

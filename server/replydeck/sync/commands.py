@@ -3,9 +3,9 @@ from flask.cli import AppGroup
 from sqlalchemy import func, update
 
 from replydeck.accounts.models import Company
-from replydeck.auth.sessions import delete_credentials
+from replydeck.auth.sessions import delete_all_credentials
 from replydeck.extensions import db
-from replydeck.sync.events import notify_room
+from replydeck.sync.events import notify_sessions
 
 sync_commands = AppGroup("sync", help="Maintain the state that devices sync with.")
 
@@ -21,8 +21,7 @@ def reset_sync() -> None:
     company_ids = db.session.scalars(
         update(Company).values(sync_epoch=func.gen_random_uuid()).returning(Company.id)
     ).all()
-    delete_credentials(None)
+    session_ids = delete_all_credentials()
     db.session.commit()
-    for company_id in company_ids:
-        notify_room(company_id)
+    notify_sessions(session_ids)
     click.echo(f"Revoked all sessions. Companies with a new sync epoch: {len(company_ids)}.")

@@ -4,7 +4,7 @@ from gevent import monkey
 from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from replydeck.auth.sessions import authenticate_session
+from replydeck.auth.sessions import authenticate_session, decode_session_token
 from replydeck.errors import DATABASE_OUTAGE_ERRORS, ApiError
 from replydeck.extensions import REDIS_TIMEOUT_OPTIONS
 
@@ -15,15 +15,14 @@ _SUBSCRIBER_OPTIONS = {**REDIS_TIMEOUT_OPTIONS, "socket_timeout": None, "socket_
 
 
 def _handle_connect(auth: object = None) -> None:
-    token = auth.get("token") if isinstance(auth, dict) else None
+    token = str(auth.get("token")) if isinstance(auth, dict) else ""
     try:
-        user = authenticate_session(token if isinstance(token, str) else "")
+        authenticate_session(token)
     except ApiError as error:
         raise SocketRefusedError(error.code) from error
     except DATABASE_OUTAGE_ERRORS as error:
         raise SocketRefusedError("service_unavailable") from error
-    join_room(str(user.company_id))
-    join_room(str(user.id))
+    join_room(str(decode_session_token(token).session_id))
 
 
 def init_sockets(app: Flask, redis_url: str | None) -> None:

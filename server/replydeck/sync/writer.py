@@ -23,7 +23,7 @@ from replydeck.sync.changes import (
     TemplateDelete,
     TemplateUpsert,
 )
-from replydeck.sync.events import notify_room
+from replydeck.sync.events import notify_company, notify_users
 from replydeck.sync.models import RejectionCode
 from replydeck.sync.resolution import Resolution, reject_change
 from replydeck.sync.template_changes import delete_template, upsert_template
@@ -40,7 +40,7 @@ class LibraryWriter:
     def __init__(self, company_id: UUID, user: User | None = None) -> None:
         self.company: Company = lock_company(company_id)
         self._user = user
-        self._room_ids: set[UUID] = set()
+        self._changed_owner_ids: set[UUID | None] = set()
 
     def create_batch(self, changes: Sequence[Change]) -> Batch:
         return Batch(self.company, self._user, changes)
@@ -54,15 +54,17 @@ class LibraryWriter:
             resolutions = [_apply_change(batch, change) for change in changes]
             number_duplicate_names(batch)
         batch.flush()
-        self._room_ids |= batch.room_ids
+        self._changed_owner_ids |= batch.changed_owner_ids
         return resolutions
 
     def commit(self) -> None:
         """Commit, then notify the apps that can see a changed record."""
         company_id = self.company.id
         db.session.commit()
-        for room_id in {company_id} if company_id in self._room_ids else self._room_ids:
-            notify_room(room_id)
+        if None in self._changed_owner_ids:
+            notify_company(company_id)
+        elif self._changed_owner_ids:
+            notify_users(user_id for user_id in self._changed_owner_ids if user_id)
 
 
 def _apply_change(batch: Batch, change: Change) -> Resolution:
