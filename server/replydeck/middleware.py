@@ -53,6 +53,11 @@ def _start_request() -> None:
     bind_contextvars(request_id=g.request_id)
 
 
+def get_request_duration_ms() -> float:
+    start_time: float = g.start_time
+    return (time.perf_counter() - start_time) * 1000
+
+
 def _finish_request(response: Response) -> Response:
     for name, value in _SECURITY_HEADERS.items():
         response.headers.setdefault(name, value)
@@ -64,7 +69,7 @@ def _finish_request(response: Response) -> Response:
             # The route's pattern: the path and the query string are the client's text.
             "route": request.url_rule.rule if request.url_rule else None,
             "status": response.status_code,
-            "duration_ms": round((time.perf_counter() - g.start_time) * 1000, 1),
+            "duration_ms": round(get_request_duration_ms(), 1),
         },
     )
     return response

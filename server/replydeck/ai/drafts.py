@@ -2,7 +2,6 @@
 
 import re
 
-from replydeck.accounts.models import EmojiRange
 from replydeck.ai.emoji_limit import limit_emoji
 from replydeck.ai.models import AiRequestKind
 from replydeck.ai.placeholders import restore_placeholders
@@ -14,7 +13,7 @@ REWRITE_KINDS = {AiRequestKind.IMPROVE, AiRequestKind.TRANSLATE}
 TEMPLATE_BODY_KINDS = {AiRequestKind.TEMPLATE, AiRequestKind.IMPROVE}
 
 # Captures a link without its scheme and without the punctuation of the enclosing sentence.
-LINK_PATTERN = re.compile(r"(?:https?://|(?=www\.))([\w.~:/?#@!$&*+,;=%-]*\w)", re.ASCII)
+LINK_PATTERN = re.compile(r"(?:https?://|\b(?=www\.\w))([\w.~:/?#@!$&*+;=%-]*\w)", re.ASCII)
 
 
 def select_drafts(candidates: list[str], request: DraftRequest) -> list[str]:
@@ -33,13 +32,15 @@ def _clean_draft(candidate: str, request: DraftRequest) -> str | None:
     if draft is None or not _has_valid_links(draft, request):
         return None
 
-    # A translation's emoji come from its source, so only the range "none" applies to them.
-    if request.kind != AiRequestKind.TRANSLATE or request.emoji_range == EmojiRange.NONE:
+    if not request.keeps_source_emoji:
         draft = limit_emoji(draft, request.emoji_range)
 
     draft = draft.strip()
     if request.kind in TEMPLATE_BODY_KINDS and len(draft) > MAX_BODY_LENGTH:
         return None
+    if draft and request.kind == AiRequestKind.TRANSLATE:
+        # A translation replaces a selection, whose outer whitespace separates it from other text.
+        return request.text.replace(request.text.strip(), draft, 1)
     return draft
 
 

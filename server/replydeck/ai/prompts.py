@@ -94,7 +94,7 @@ def _build_language_rule(language: str) -> str:
 def _build_emoji_rule(request: DraftRequest) -> str:
     if request.emoji_range == EmojiRange.NONE:
         return "Use no emoji."
-    if request.kind == AiRequestKind.TRANSLATE:
+    if request.keeps_source_emoji:
         return 'Keep the emoji of "text" and add none.'
     return f"Use at most {MAX_EMOJI_COUNT[request.emoji_range]} emoji in each draft."
 

@@ -28,7 +28,10 @@ REFUSAL_ERROR_CODES = {"content_filter", "content_policy_violation", "invalid_pr
 NO_SPEECH_THRESHOLD = 0.6
 
 # An unclosed block is reasoning that was cut off, and may quote the JSON of a discarded draft.
-REASONING_PATTERN = re.compile(r"\A\s*<think>.*?(?:</think>|\Z)", re.DOTALL)
+# The opening tag is missing where the model's chat template puts it in the prompt.
+REASONING_PATTERN = re.compile(r"\A\s*(?:<think>.*?(?:</think>|\Z)|\w.*?</think>)", re.DOTALL)
+# Requires a key, so that a `{{placeholder}}` in the prose before the JSON does not match.
+OBJECT_START_PATTERN = re.compile(r'\{\s*"')
 SOUND_ANNOTATION_PATTERN = re.compile(r"\[[^\[\]]*\]|\([^()]*\)")
 
 
@@ -102,11 +105,13 @@ def is_refusal_error(body: bytes) -> bool:
 def _extract_json_object(content: str) -> str:
     """Return the JSON object in `content`, without a reasoning block, code fence or prose."""
     answer = REASONING_PATTERN.sub("", content)
+    start = OBJECT_START_PATTERN.search(answer)
+    if start is None:
+        raise TransientProviderError("message content has no JSON object")
     try:
-        start = answer.index("{")
         # Models without structured output put raw line breaks inside strings.
-        value, _ = json.JSONDecoder(strict=False).raw_decode(answer, start)
-    except ValueError:
+        value, _ = json.JSONDecoder(strict=False).raw_decode(answer, start.start())
+    except (ValueError, RecursionError):
         raise TransientProviderError("message content has no complete JSON object") from None
     return json.dumps(value)
 

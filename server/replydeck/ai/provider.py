@@ -30,6 +30,11 @@ class DraftRequest:
     instruction: str | None = None
     references: tuple[Reference, ...] = ()
 
+    @property
+    def keeps_source_emoji(self) -> bool:
+        """The widest range puts no cap on a translation, whose emoji come from `text`."""
+        return self.kind == AiRequestKind.TRANSLATE and self.emoji_range == EmojiRange.MANY
+
 
 class Deadline:
     """The time limit shared by all attempts of one request."""

@@ -9,7 +9,8 @@ WITH library AS NOT MATERIALIZED (
 -- max_idf is the weight of the rarest term: one that a single template has, or none.
 library_size AS MATERIALIZED (
     SELECT template_count, least(ln((template_count + 1) / 1.5), :idf_cap) AS max_idf
-    FROM (SELECT CAST(count(*) AS float) AS template_count FROM library) AS counts
+    -- An empty library counts as one template, because max_idf must not be negative.
+    FROM (SELECT CAST(greatest(count(*), 1) AS float) AS template_count FROM library) AS counts
 ),
 terms AS MATERIALIZED (
     SELECT term_index, query

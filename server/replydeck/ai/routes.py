@@ -6,6 +6,7 @@ from flask import request
 from replydeck.ai.audio import MAX_UPLOAD_BYTES, store_audio
 from replydeck.ai.models import AiRequestKind
 from replydeck.ai.provider import DraftRequest, Reference
+from replydeck.ai.request_log import record_ai_request
 from replydeck.ai.retrieval import find_matching_templates
 from replydeck.ai.schemas import (
     DraftsResponse,
@@ -23,6 +24,7 @@ from replydeck.extensions import limiter
 from replydeck.settings import get_settings
 
 blueprint = APIBlueprint("ai", __name__, url_prefix="/ai")
+blueprint.after_request(record_ai_request)
 
 _limit_by_user = limiter.shared_limit(
     lambda: get_settings().ai.rate_limit, scope="ai", key_func=lambda: str(get_current_user().id)
@@ -53,15 +55,14 @@ def raise_upload_limit() -> None:
 @_document_errors
 def generate_reply(json_data: ReplyRequest) -> ReplyResponse:
     """Draft replies to a message, with the best matching company templates as reference."""
-    user = get_current_user()
-    matches = find_matching_templates(user.company_id, json_data.text)
+    matches = find_matching_templates(get_current_user().company_id, json_data.text)
     draft_request = replace(
         _build_draft_request(AiRequestKind.REPLY, json_data),
         instruction=json_data.instruction,
         references=tuple(Reference(match.title, match.body) for match in matches),
     )
     return ReplyResponse(
-        drafts=generate_drafts(user.id, draft_request),
+        drafts=generate_drafts(draft_request),
         sources=[ReplySource.model_validate(match) for match in matches],
     )
 
@@ -108,7 +109,7 @@ def translate_text(json_data: TranslateRequest) -> DraftsResponse:
 def transcribe_recording(files_data: TranscribeRequest) -> TranscribeResponse:
     """Transcribe an `.m4a`, `.mp4` or `.wav` recording of up to 60 seconds."""
     with store_audio(files_data.audio) as audio_path:
-        return TranscribeResponse(text=transcribe_audio(get_current_user().id, audio_path))
+        return TranscribeResponse(text=transcribe_audio(audio_path))
 
 
 def _build_draft_request(kind: AiRequestKind, body: GenerateRequest) -> DraftRequest:
@@ -116,5 +117,4 @@ def _build_draft_request(kind: AiRequestKind, body: GenerateRequest) -> DraftReq
 
 
 def _generate_response(kind: AiRequestKind, body: GenerateRequest) -> DraftsResponse:
-    draft_request = _build_draft_request(kind, body)
-    return DraftsResponse(drafts=generate_drafts(get_current_user().id, draft_request))
+    return DraftsResponse(drafts=generate_drafts(_build_draft_request(kind, body)))

@@ -40,7 +40,7 @@ SortIndex = Annotated[int, Field(ge=-(2**31), le=2**31 - 1)]
 
 
 def get_name_key(name: str) -> str:
-    """Return the form in which the names of sibling categories are compared."""
+    """Return the form in which the names of sibling categories and of placeholders are compared."""
     return unicodedata.normalize("NFC", name).lower()
 
 

@@ -28,9 +28,17 @@ def test_a_translation_keeps_more_emoji_than_the_cap():
     assert select_drafts(["Oui " + "🎉" * 9], request) == ["Oui " + "🎉" * 9]
 
 
-def test_range_none_applies_to_a_translation():
-    request = build_draft_request(kind=AiRequestKind.TRANSLATE, emoji_range=EmojiRange.NONE)
-    assert select_drafts(["Oui 🎉"], request) == ["Oui"]
+@pytest.mark.parametrize(
+    ("emoji_range", "expected"), [(EmojiRange.NONE, "Oui"), (EmojiRange.FEW, "Oui 🎉")]
+)
+def test_a_narrower_range_applies_to_a_translation(emoji_range, expected):
+    request = build_draft_request(kind=AiRequestKind.TRANSLATE, emoji_range=emoji_range)
+    assert select_drafts(["Oui 🎉🎉"], request) == [expected]
+
+
+def test_a_translation_has_the_outer_whitespace_of_its_source():
+    request = build_draft_request(kind=AiRequestKind.TRANSLATE, text=" Hello.\n\n")
+    assert select_drafts(["Bonjour. "], request) == [" Bonjour.\n\n"]
 
 
 def test_a_template_draft_too_long_to_save_is_dropped():
@@ -51,6 +59,11 @@ def test_a_rewrite_that_changes_the_set_of_placeholders_is_dropped(kind, invalid
 def test_a_translated_default_is_restored(kind):
     request = build_draft_request(kind=kind, text="By {{day|Monday}}")
     assert select_drafts(["Avant {{ day |lundi}}"], request) == ["Avant {{day|Monday}}"]
+
+
+def test_a_capitalized_placeholder_name_is_restored():
+    request = build_draft_request(kind=AiRequestKind.TRANSLATE, text="Hi {{name}}")
+    assert select_drafts(["Hallo {{Name}}"], request) == ["Hallo {{name}}"]
 
 
 def test_a_placeholder_name_may_contain_combining_marks():
@@ -86,3 +99,12 @@ def test_a_rewrite_that_loses_a_link_is_dropped(kind):
     request = build_draft_request(kind=kind, text="See https://shop.example/a?b=1.")
     valid_draft = "请看https://shop.example/a?b=1。"
     assert select_drafts(["请看网站。", valid_draft], request) == [valid_draft]
+
+
+@pytest.mark.parametrize(
+    ("text", "translation"),
+    [("Awww...thanks", "Oh, merci"), ("www.shop.example,thanks", "www.shop.example, merci")],
+)
+def test_a_word_is_not_mistaken_for_part_of_a_link(text, translation):
+    request = build_draft_request(kind=AiRequestKind.TRANSLATE, text=text)
+    assert select_drafts([translation], request) == [translation]

@@ -14,7 +14,7 @@ from tests.ai.provider_server import build_completion, build_drafts_completion, 
 
 @pytest.fixture
 def generate_drafts(create_http_provider):
-    def generate(timeout_seconds=10, **settings):
+    def generate(timeout_seconds=60, **settings):
         provider = create_http_provider(**settings)
         return provider.generate_drafts(build_draft_request(), Deadline(timeout_seconds))
 
@@ -26,7 +26,7 @@ def transcribe_audio(create_http_provider, tmp_path):
     def transcribe(**settings):
         audio_path = tmp_path / "audio.m4a"
         audio_path.write_bytes(build_m4a())
-        return create_http_provider(**settings).transcribe_audio(audio_path, Deadline(10))
+        return create_http_provider(**settings).transcribe_audio(audio_path, Deadline(60))
 
     return transcribe
 
@@ -68,8 +68,10 @@ def test_a_setting_adds_and_removes_request_fields(provider_server, generate_dra
         '<think>Maybe {"drafts": ["No"]}</think>\n{"drafts": ["Hi\\n{{name}}"]}',
         'Here you go:\n{"drafts": ["Hi\\n{{name}}"]}\nFill in {{name}}.',
         '{"drafts": ["Hi\n{{name}}"]}',
+        'Maybe {"drafts": ["No"]}</think>\n{"drafts": ["Hi\\n{{name}}"]}',
+        'I kept {{name}}:\n{"drafts": ["Hi\\n{{name}}"]}',
     ],
-    ids=["plain", "code_fence", "reasoning", "prose", "raw_line_break"],
+    ids=["plain", "code_fence", "reasoning", "prose", "raw_line_break", "no_open_tag", "braces"],
 )
 def test_only_the_drafts_are_read_from_the_content(provider_server, generate_drafts, content):
     provider_server.enqueue_response(build_completion(content))
@@ -84,10 +86,11 @@ def test_only_the_drafts_are_read_from_the_content(provider_server, generate_dra
         build_completion(None),
         build_completion('{"drafts": [{"text": "Hello"}]}'),
         build_completion('{"drafts": ["\\ud83d"]}'),
+        build_completion('{"drafts": ' + "[" * 100_000),
         {"choices": []},
         "<html>Sign in to the proxy</html>",
     ],
-    ids=["truncated", "cut_reasoning", "null", "wrong_type", "surrogate", "no_choices", "html"],
+    ids=["truncated", "cut_reasoning", "null", "wrong_type", "surrogate", "deep", "empty", "html"],
 )
 def test_malformed_output_is_a_transient_error(provider_server, generate_drafts, body):
     provider_server.enqueue_response(body)

@@ -118,6 +118,11 @@ def test_a_template_of_another_company_with_the_same_id_is_never_used(
     assert list_source_titles(member, REFUND_QUESTION) == ["Refund timing"]
 
 
+def test_a_matching_category_in_an_empty_library_gives_no_source(other_company_manager):
+    create_categories(other_company_manager, "Refunds", "Billing")
+    assert list_source_titles(other_company_manager, REFUND_QUESTION) == []
+
+
 def test_a_deleted_template_is_not_used(member, manager, templates):
     manager.push(build_change("template.delete", templates["Refund timing"]))
     assert list_source_titles(member, REFUND_QUESTION) == []
