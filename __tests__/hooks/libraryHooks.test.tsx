@@ -150,6 +150,15 @@ test('the words of the templates are known as whole words, in any case', async (
   ]);
 });
 
+test('the words of a template saved offline become known', async () => {
+  const device = await createOfflineDevice();
+  const { result } = renderDeviceHook(device, () => useTemplateWords(true));
+
+  await act(() => device.createTemplate({ title: 'AeroGlide' }));
+
+  await waitFor(() => expect(result.current.has('aeroglide')).toBe(true));
+});
+
 test('a notice waits for the foreground and is delivered once', async () => {
   const device = await createOfflineDevice();
   const onNotice = jest.fn();

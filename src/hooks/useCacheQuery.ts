@@ -43,13 +43,12 @@ function selectSignedInUserId(state: RootState): string | undefined {
 export function useCacheQuery<Value>(
   subject: string,
   read: CacheRead<Value> | null,
+  selectRevision: (state: RootState) => number = selectLibraryRevision,
 ): Query<Value> {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectSignedInUserId);
   const owner = read && userId ? `${userId}/${subject}` : null;
-  const revision = useAppSelector(state =>
-    owner ? selectLibraryRevision(state) : 0,
-  );
+  const revision = useAppSelector(state => (owner ? selectRevision(state) : 0));
   const [attemptCount, setAttemptCount] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value> | null>(null);
 

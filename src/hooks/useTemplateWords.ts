@@ -1,12 +1,19 @@
 import { useEffect, useMemo, useRef } from 'react';
 import type { WordList } from '../services/cache/Vocabulary';
+import { selectSyncAttemptCount } from '../store/sync/syncSlice';
 import { useCacheQuery, type CacheRead } from './useCacheQuery';
 
 const read: CacheRead<WordList> = ({ vocabulary }) => vocabulary.loadWords();
 
 /** Tells whether a word occurs in the cached templates. The object keeps its identity. */
 export function useTemplateWords(isEnabled: boolean): Pick<WordList, 'has'> {
-  const { data } = useCacheQuery('words', isEnabled ? read : null);
+  // Reading the words scans the index, so it follows each sync, not each pulled page.
+  // Every edit starts a sync.
+  const { data } = useCacheQuery(
+    'words',
+    isEnabled ? read : null,
+    selectSyncAttemptCount,
+  );
   const words = useRef(data);
   useEffect(() => {
     words.current = data;

@@ -9,6 +9,8 @@ interface SyncSliceState {
   isSyncing: boolean;
   hasFailed: boolean;
   pendingCount: number;
+  /** Counts the ended syncs, including those that were skipped offline. */
+  attemptCount: number;
   /** Null until a pull has completed. */
   lastPulledAt: number | null;
   /** A manual refresh ends with the first sync that starts after it. */
@@ -19,6 +21,7 @@ const initialState: SyncSliceState = {
   isSyncing: false,
   hasFailed: false,
   pendingCount: 0,
+  attemptCount: 0,
   lastPulledAt: null,
   refresh: 'none',
 };
@@ -38,6 +41,7 @@ export const syncSlice = createSlice({
     },
     syncEnded(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.isSyncing = false;
+      state.attemptCount += 1;
       state.hasFailed = action.payload.hasFailed;
       if (state.refresh === 'running') {
         state.refresh = 'none';
@@ -55,7 +59,10 @@ export const syncSlice = createSlice({
       state.lastPulledAt = null;
     });
   },
-  selectors: { selectSyncState: state => state },
+  selectors: {
+    selectSyncState: state => state,
+    selectSyncAttemptCount: state => state.attemptCount,
+  },
 });
 
 export const {
@@ -66,7 +73,7 @@ export const {
   pendingCounted,
 } = syncSlice.actions;
 
-export const { selectSyncState } = syncSlice.selectors;
+export const { selectSyncState, selectSyncAttemptCount } = syncSlice.selectors;
 
 export const changeQueued = createAction('sync/changeQueued');
 export const syncRequested = createAction('sync/syncRequested');
