@@ -88,3 +88,20 @@ test('generator', async ({ phone, company, devApi }) => {
   await expect(app.getByText('Needs connection')).toBeVisible();
   await captureScreen(app, 'generator-offline');
 });
+
+test('template deleted elsewhere while it is open', async ({
+  phone,
+  secondPhone,
+  company,
+}) => {
+  await phone.signIn(company.member);
+  await openLateParcel(phone);
+  await secondPhone.signIn(company.manager);
+  await openLateParcel(secondPhone);
+
+  await getButton(secondPhone, 'Delete template').click();
+  await getButton(secondPhone, 'Delete').click();
+
+  await expect(phone.app.getByText('has been deleted')).toBeVisible();
+  await captureScreen(phone.app, 'editor-deleted');
+});

@@ -138,3 +138,30 @@ test('conflict toast', async ({ phone, company, devApi }) => {
   await expect(phone.app.getByRole('status')).toContainText('Refund policy');
   await captureScreen(phone.app, 'home-conflict');
 });
+
+test('recovery screen', async ({ phone, company }) => {
+  await phone.signIn(company.member);
+  await phone.page.evaluate(() => {
+    window.services.Skeleton = () => {
+      throw new Error('Skeleton failed to render.');
+    };
+  });
+
+  await openTab(phone, 'Company');
+
+  await expect(getButton(phone, 'Start again')).toBeVisible();
+  await captureScreen(phone.app, 'recovery');
+});
+
+test('unreadable cache', async ({ phone, company }) => {
+  await phone.signIn(company.member);
+  await phone.page.evaluate(() => {
+    window.services.database.query = () =>
+      Promise.reject(new Error('disk I/O error'));
+  });
+
+  await openTab(phone, 'Company');
+
+  await expect(phone.app.getByText('Couldn’t load')).toBeVisible();
+  await captureScreen(phone.app, 'home-error');
+});

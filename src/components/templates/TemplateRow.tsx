@@ -67,7 +67,7 @@ export const TemplateRow = memo(function TemplateRow({
             </View>
           )}
           {template.isPending && (
-            <View role="img" aria-label="Waiting to sync">
+            <View role="img" aria-label="Waiting to sync" collapsable={false}>
               <Icon icon={CloudUpload} size="sm" color="warning" />
             </View>
           )}
