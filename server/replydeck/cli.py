@@ -8,7 +8,7 @@ from typing import Any
 import click
 from flask.cli import AppGroup
 from sqlalchemy import Text, cast, func, select
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 
 from replydeck.accounts.models import Company
 from replydeck.accounts.service import AccountError
@@ -37,7 +37,7 @@ class CommandGroup(AppGroup):
             return super().invoke(ctx)
         except (AccountError, InvalidFileError) as error:
             raise click.ClickException(str(error)) from error
-        except OperationalError as error:
+        except DBAPIError as error:
             raise click.ClickException(f"Database error: {error.orig}") from error
 
 

@@ -13,7 +13,7 @@ import clevercsv
 MAX_FILE_BYTES = 256 * 1024 * 1024
 MAX_ROWS_ABOVE_HEADER = 20
 
-_UNICODE_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "utf-32"]
+_UNICODE_ENCODINGS = ["ascii", "utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"]
 _CODE_PAGES = [*(f"cp{number}" for number in range(1250, 1258)), "cp932", "cp949", "gbk", "big5"]
 _DIALECT_SAMPLE_LENGTH = 32_000
 # The csv module needs a delimiter even for one column. `_decode_text` rejects this one.

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from functools import lru_cache
 
 CATEGORY_SEPARATOR = ">"
 SHORTCUT_SEPARATOR = "|"
@@ -25,7 +26,11 @@ def join_items(items: Iterable[str], separator: str) -> str:
     return f" {separator} ".join(escaped_items)
 
 
-def split_items(cell: str, separator: str) -> list[str]:
+# Most rows repeat the category of another row.
+@lru_cache(maxsize=1024)
+def split_items(cell: str, separator: str) -> tuple[str, ...]:
     """Reverse `join_items`. Items are trimmed, and empty ones are dropped."""
     items = re.findall(rf"(?:\\[\\{separator}]|[^{separator}])+", cell)
-    return [re.sub(rf"\\([\\{separator}])", r"\1", item.strip()) for item in items if item.strip()]
+    return tuple(
+        re.sub(rf"\\([\\{separator}])", r"\1", item) for item in map(str.strip, items) if item
+    )
