@@ -1,5 +1,6 @@
 """The production entry point of gunicorn and of the `flask` command."""
 
+import gc
 from logging import captureWarnings
 from logging.config import dictConfig
 
@@ -13,3 +14,6 @@ dictConfig(LOG_CONFIG)
 captureWarnings(True)
 settings = load_production_settings()
 app = create_app(settings, create_ai_provider(settings.ai), SmtpMailer(settings))
+
+# Everything loaded so far lives until exit, so garbage collections need not traverse it.
+gc.freeze()

@@ -307,7 +307,7 @@ def upgrade() -> None:
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
+        postgresql_with={"gin_pending_list_limit": "128"},
         postgresql_where=sa.text("scope = 'company' AND NOT deleted"),
     )
     op.create_table(

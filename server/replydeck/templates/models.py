@@ -150,7 +150,8 @@ class Template(LibraryRecord):
             None,
             "search_vector",
             postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
+            # Each search term scans the whole pending list, whose default limit is 4,096 kB.
+            postgresql_with={"gin_pending_list_limit": "128"},
             postgresql_where=_IS_SHARED_TEMPLATE,
         ),
     )
