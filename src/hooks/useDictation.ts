@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import {
   dictationDiscarded,
   microphoneNeeded,
@@ -9,6 +9,15 @@ import {
   type DictationState,
 } from '../store/ai/dictationSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
+import { useBoundActions } from './useBoundActions';
+
+const DICTATION_ACTIONS = {
+  startRecording: recordingRequested,
+  stopRecording: recordingStopped,
+  cancelRecording: recordingCancelled,
+  retryTranscription: transcriptionRetried,
+  discard: dictationDiscarded,
+};
 
 export interface Dictation extends DictationState {
   startRecording: () => void;
@@ -25,16 +34,7 @@ export interface Dictation extends DictationState {
 export function useDictation(): Dictation {
   const dispatch = useAppDispatch();
   const state = useAppSelector(root => root.ai.dictation);
-  const actions = useMemo(
-    () => ({
-      startRecording: () => dispatch(recordingRequested()),
-      stopRecording: () => dispatch(recordingStopped()),
-      cancelRecording: () => dispatch(recordingCancelled()),
-      retryTranscription: () => dispatch(transcriptionRetried()),
-      discard: () => dispatch(dictationDiscarded()),
-    }),
-    [dispatch],
-  );
+  const actions = useBoundActions(DICTATION_ACTIONS);
 
   useEffect(() => {
     dispatch(microphoneNeeded());

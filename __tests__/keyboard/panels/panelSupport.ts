@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { sampleFields } from '../../../dev/fakes/sampleFields';
+import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { createSignedInStore } from '../../support/signedInStore';
 import { pressButton, renderKeyboard } from '../support/renderKeyboard';
 
@@ -13,11 +14,10 @@ export async function renderPanel(
   name: string,
   { field = sampleFields.chat, text = '', ...storeOptions } = {},
 ) {
-  const services = await renderKeyboard(
-    await createSignedInStore(storeOptions),
-    field,
-    text,
-  );
+  const device = await createSignedInStore(storeOptions);
+  // The dictionary loads in the background, and would outlast the test.
+  device.store.dispatch(settingsChanged({ isAutocorrectEnabled: false }));
+  const services = await renderKeyboard(device, field, text);
   await pressButton(name);
   return services;
 }

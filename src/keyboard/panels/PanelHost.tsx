@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MaxFontScaleContext } from '../../components/ui/AppText';
 import type { Panel } from '../input/panel';
 import { FillInPanel } from './fillIn/FillInPanel';
 import { ReplyPanel } from './reply/ReplyPanel';
@@ -6,11 +7,14 @@ import { TemplatesPanel } from './templates/TemplatesPanel';
 import { TranslatePanel } from './translate/TranslatePanel';
 import { VoicePanel } from './voice/VoicePanel';
 
+/** A panel's height is fixed, so its text scales less than the app's. */
+const MAX_FONT_SCALE = 1.3;
+
 interface Props {
   panel: Panel;
 }
 
-export function PanelHost({ panel }: Props): ReactNode {
+function renderPanel(panel: Panel): ReactNode {
   switch (panel.name) {
     case 'templates':
       return <TemplatesPanel />;
@@ -23,4 +27,12 @@ export function PanelHost({ panel }: Props): ReactNode {
     case 'voice':
       return <VoicePanel />;
   }
+}
+
+export function PanelHost({ panel }: Props): ReactNode {
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      {renderPanel(panel)}
+    </MaxFontScaleContext>
+  );
 }

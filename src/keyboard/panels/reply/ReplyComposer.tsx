@@ -114,7 +114,7 @@ export function ReplyComposer({
           aria-label={
             instruction ? `Instruction: ${instruction}` : 'Add instruction'
           }
-          icon={PencilLine}
+          icon={instruction ? PencilLine : undefined}
           isTinted={instruction !== ''}
           onPress={() => setEditedOption('instruction')}
         />

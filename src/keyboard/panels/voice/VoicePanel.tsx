@@ -42,7 +42,11 @@ export function VoicePanel(): ReactNode {
   }
   if (status === 'transcribing' || transcript !== null) {
     return (
-      <ProgressView label="Transcribing…" rowCount={1} onCancel={discard} />
+      <ProgressView
+        label="Transcribing…"
+        rowCount={1}
+        onCancel={() => discard()}
+      />
     );
   }
   if (failure?.canRetry) {
@@ -52,12 +56,17 @@ export function VoicePanel(): ReactNode {
         title={failure.message}
         message="Your recording is kept, so you don't need to say it again."
       >
-        <Button label="Discard" variant="neutral" isCompact onPress={discard} />
+        <Button
+          label="Discard"
+          variant="neutral"
+          isCompact
+          onPress={() => discard()}
+        />
         <Button
           label="Try again"
           isCompact
           isDisabled={!isOnline}
-          onPress={dictation.retryTranscription}
+          onPress={() => dictation.retryTranscription()}
         />
       </PanelStatus>
     );
