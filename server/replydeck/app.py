@@ -15,6 +15,7 @@ from replydeck.auth.routes import blueprint as auth_blueprint
 from replydeck.errors import ERROR_SCHEMA, register_error_handlers
 from replydeck.extensions import REDIS_TIMEOUT_OPTIONS, db, limiter
 from replydeck.health import blueprint as health_blueprint
+from replydeck.json_parsing import init_json_parsing
 from replydeck.mail import Mailer
 from replydeck.middleware import init_middleware
 from replydeck.settings import Settings
@@ -74,6 +75,7 @@ def create_app(settings: Settings, ai_provider: AiProvider | None, mailer: Maile
     app.extensions.update(settings=settings, ai_provider=ai_provider, mailer=mailer)
 
     init_middleware(app, settings.trusted_proxy_count)
+    init_json_parsing(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)

@@ -1,13 +1,11 @@
-"""Behavior that applies to every request: ids, the access log, headers and JSON parsing."""
+"""Behavior that applies to every request: its id, the access log and the security headers."""
 
 import logging
 import re
 import time
-from typing import Any
 from uuid import uuid4
 
-from flask import Flask, Request, Response, g, request
-from flask.json.provider import DefaultJSONProvider
+from flask import Flask, Response, g, request
 from structlog.contextvars import bind_contextvars
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -26,24 +24,6 @@ _SECURITY_HEADERS = {
     "Strict-Transport-Security": "max-age=31536000",
     "X-Content-Type-Options": "nosniff",
 }
-
-
-class _JsonProvider(DefaultJSONProvider):
-    sort_keys = False
-
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        # Flask answers ValueError with 400, and any other exception with 500.
-        try:
-            return super().loads(s, **kwargs)
-        except RecursionError as error:
-            raise ValueError("The JSON document is nested too deeply.") from error
-
-
-class _Request(Request):
-    def on_json_loading_failed(self, e: ValueError | None) -> Any:
-        # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
-        self.stream.read(1)
-        return super().on_json_loading_failed(e)
 
 
 def _start_request() -> None:
@@ -76,8 +56,6 @@ def _finish_request(response: Response) -> Response:
 
 
 def init_middleware(app: Flask, trusted_proxy_count: int) -> None:
-    app.request_class = _Request
-    app.json = _JsonProvider(app)
     app.before_request(_start_request)
     app.after_request(_finish_request)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

@@ -8,8 +8,9 @@ from flask.testing import FlaskClient
 from sqlalchemy import update
 
 from replydeck.accounts import service
-from replydeck.accounts.models import User
+from replydeck.accounts.models import Company, User
 from replydeck.auth.models import UserSession
+from replydeck.auth.sessions import create_session
 from replydeck.clock import get_current_time
 from replydeck.extensions import db
 
@@ -69,16 +70,27 @@ class Actor:
         return [template for template in self.pull()["templates"] if not template["deleted"]]
 
 
+def create_signed_in_actor(app, company_id, role):
+    email = f"{role}-{uuid4().hex[:8]}@northwind.example"
+    with app.app_context():
+        company = db.session.get_one(Company, company_id)
+        user_id = service.create_user(company, email, "Test User", role).id
+        token, _ = create_session(user_id)
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return Actor(user_id, company_id, email, token, client)
+
+
 def format_time(minutes_ago=0):
     time = datetime.now(UTC) - timedelta(minutes=minutes_ago)
     return time.isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-def build_change(kind, base=None, **fields):
+def build_change(kind, base=None, defaults=None, **fields):
     """Return a change in wire format. `base` is the record that it is made on, if any."""
     return {
         "id": str(uuid4()),
-        **fields.pop("defaults", {}),
+        **(defaults or {}),
         **(base or {}),
         "changeId": str(uuid4()),
         "kind": kind,

@@ -1,28 +1,16 @@
-from uuid import uuid4
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from flask_migrate import upgrade
 
 from replydeck.accounts import service
-from replydeck.accounts.models import Company, Role
+from replydeck.accounts.models import Role
 from replydeck.app import create_app
-from replydeck.auth.sessions import create_session
 from replydeck.extensions import Base, db
-from replydeck.settings import Settings
-from tests.actors import Actor
-from tests.database import create_temporary_database
+from tests.actors import create_signed_in_actor
+from tests.app_settings import build_settings
+from tests.database import connect, create_temporary_database
 from tests.fakes.mailer import RecordingMailer
-from tests.processes import SECRET_KEY
-
-
-def build_settings(database_url, **overrides):
-    values = {
-        "database_url": database_url,
-        "redis_url": None,
-        "secret_key": SECRET_KEY,
-        "public_url": "https://replydeck.example",
-    }
-    return Settings(**values | overrides)
 
 
 @pytest.fixture(scope="session")
@@ -91,14 +79,7 @@ def company_id(create_company):
 @pytest.fixture
 def create_actor(app, company_id):
     def create(role=Role.MEMBER, company_id=company_id):
-        email = f"{role}-{uuid4().hex[:8]}@northwind.example"
-        with app.app_context():
-            company = db.session.get_one(Company, company_id)
-            user_id = service.create_user(company, email, "Test User", role).id
-            token, _ = create_session(user_id)
-        client = app.test_client()
-        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-        return Actor(user_id, company_id, email, token, client)
+        return create_signed_in_actor(app, company_id, role)
 
     return create
 
@@ -116,3 +97,15 @@ def manager(create_actor):
 @pytest.fixture
 def other_company_manager(create_actor, create_company):
     return create_actor(Role.MANAGER, create_company("Contoso"))
+
+
+@pytest.fixture
+def database(database_url):
+    with connect(database_url) as connection:
+        yield connection
+
+
+@pytest.fixture
+def executor():
+    with ThreadPoolExecutor(16) as executor:
+        yield executor

@@ -1,124 +1,28 @@
 """The production processes and the services around them, each on a free loopback port."""
 
-import asyncio
 import os
-import signal
-import socket
 import subprocess
 import sys
 import tempfile
-import time
 from contextlib import ExitStack, contextmanager, suppress
-from email import message_from_bytes, policy
 from pathlib import Path
 
 import httpx
 import socketio
-from aiosmtpd.controller import Controller
-from redis import Redis, RedisError
 
-from tests.fakes.mailer import extract_token
-
-SERVER_DIRECTORY = Path(__file__).parent.parent
-HOST = "127.0.0.1"
-SECRET_KEY = "test-secret-key-of-at-least-32-characters"
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def wait_until(condition, timeout_seconds=60):
-    """Return the first truthy result of `condition`."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := condition()):
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"{condition.__qualname__} was false for {timeout_seconds} s")
-        time.sleep(0.05)
-    return result
-
-
-class ManagedProcess:
-    """A command in its own process group, which can be killed and started again."""
-
-    def __init__(self, command, log_path, is_ready, environment=None):
-        self._command = [str(argument) for argument in command]
-        self._log_path = log_path
-        self._is_ready = is_ready
-        self._environment = environment
-        self._process = None
-
-    def start(self):
-        """Start the command unless it is running. `wait_until_ready` waits for it."""
-        if self._process:
-            return
-        with self._log_path.open("w") as log:
-            self._process = subprocess.Popen(
-                self._command,
-                cwd=SERVER_DIRECTORY,
-                env=self._environment,
-                stdout=log,
-                stderr=log,
-                start_new_session=True,
-            )
-
-    def wait_until_ready(self):
-        wait_until(lambda: self._process.poll() is not None or self._is_ready())
-        assert self._process.poll() is None, self.read_log()
-
-    def send_signal(self, signal_number):
-        with suppress(ProcessLookupError):
-            os.killpg(self._process.pid, signal_number)
-
-    def kill(self):
-        if self._process:
-            self.send_signal(signal.SIGKILL)
-            self._process.wait()
-            self._process = None
-
-    def read_log(self):
-        return self._log_path.read_text()
-
-
-class SmtpServer:
-    """Records messages. While `is_hanging` is true, it never acknowledges or keeps one."""
-
-    def __init__(self, **controller_options):
-        self.port = find_free_port()
-        self.messages = []
-        self.is_hanging = False
-        self.hung_message_count = 0
-        self._controller = Controller(self, hostname=HOST, port=self.port, **controller_options)
-
-    def __enter__(self):
-        self._controller.start()
-        return self
-
-    def __exit__(self, *_):
-        self._controller.stop()
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        if self.is_hanging:
-            self.hung_message_count += 1
-            await asyncio.Event().wait()
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-    def wait_for_token(self, recipient):
-        """Remove the oldest message for `recipient`, and return its sign-in token."""
-        message = wait_until(lambda: next((m for m in self.messages if m["To"] == recipient), None))
-        self.messages.remove(message)
-        return extract_token(message.get_body("plain").get_content())
+from tests.app_settings import SECRET_KEY
+from tests.loopback import HOST, find_free_port
+from tests.managed_process import SERVER_DIRECTORY, ManagedProcess, RedisProcess
+from tests.smtp_server import SmtpServer
 
 
 class ProductionStack:
     """gunicorn with two workers, a Celery worker with beat, Redis and an SMTP server."""
 
     def __init__(self, database_url, directory, smtp, environment_overrides):
-        port, redis_port = find_free_port(), find_free_port()
+        port = find_free_port()
         self.url = f"http://{HOST}:{port}"
-        self.redis_url = f"redis://{HOST}:{redis_port}"
+        self.redis = RedisProcess(directory)
         self.smtp = smtp
         self.http = httpx.Client(base_url=self.url, timeout=30, trust_env=False)
         self.environment = {
@@ -127,7 +31,7 @@ class ProductionStack:
             "FLASK_SKIP_DOTENV": "1",
             "FLASK_APP": "replydeck.wsgi",
             "DATABASE_URL": database_url,
-            "REDIS_URL": self.redis_url,
+            "REDIS_URL": self.redis.url,
             "SECRET_KEY": SECRET_KEY,
             "PUBLIC_URL": self.url,
             "MAIL_SERVER": HOST,
@@ -136,33 +40,16 @@ class ProductionStack:
             "MAIL_SENDER": "Replydeck <sign-in@replydeck.example>",
             **environment_overrides,
         }
-        self.redis = ManagedProcess(
-            [
-                "redis-server",
-                "--bind",
-                HOST,
-                "--port",
-                redis_port,
-                "--save",
-                "",
-                "--dir",
-                directory,
-            ],
-            directory / "redis.log",
-            self._is_redis_ready,
-        )
         self.web = ManagedProcess(
             [sys.executable, "-m", "gunicorn", f"--bind={HOST}:{port}", "--workers=2"],
             directory / "web.log",
             self._is_web_ready,
             self.environment,
         )
-        worker_options = ["--concurrency=2", "--without-mingle", "--beat"]
+        celery_command = [sys.executable, "-m", "celery", "--app=replydeck.worker"]
+        beat_options = ["--beat", f"--schedule={directory / 'beat-schedule'}"]
         self.worker = ManagedProcess(
-            [
-                *(sys.executable, "-m", "celery", "--app=replydeck.worker", "worker"),
-                *(*worker_options, f"--schedule={directory / 'beat-schedule'}"),
-            ],
+            [*celery_command, "worker", "--concurrency=2", "--without-mingle", *beat_options],
             directory / "worker.log",
             lambda: " ready." in self.worker.read_log(),
             self.environment,
@@ -203,10 +90,6 @@ class ProductionStack:
                 self.url, auth={"token": session_token}, transports=["websocket"], wait_timeout=30
             )
             yield client
-
-    def _is_redis_ready(self):
-        with suppress(RedisError), Redis.from_url(self.redis_url) as redis:
-            return redis.ping()
 
     def _is_web_ready(self):
         with suppress(httpx.TransportError):

@@ -7,8 +7,8 @@ import pytest
 from replydeck.app import MAX_BODY_BYTES, create_app
 from replydeck.logs import create_log_formatter
 from replydeck.sync.routes import MAX_PUSH_BYTES
-from tests.conftest import build_settings
-from tests.processes import HOST, find_free_port
+from tests.app_settings import build_settings
+from tests.loopback import HOST, find_free_port
 
 FINGERPRINT = ":".join(["AB"] * 32)
 MARKER = "confidential-marker"

@@ -6,7 +6,8 @@ from aiosmtpd.smtp import AuthResult
 
 from replydeck.mail import Email, SmtpMailer
 from replydeck.settings import MailSettings
-from tests.processes import HOST, SmtpServer
+from tests.loopback import HOST
+from tests.smtp_server import SmtpServer
 
 EMAIL = Email("sam@northwind.example", "Sign in", "Grüße\n" * 3, "<p>Grüße</p>")
 

@@ -10,7 +10,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from tests.fakes.ai_provider import FakeAiProvider
-from tests.processes import SERVER_DIRECTORY
+from tests.managed_process import SERVER_DIRECTORY
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 

@@ -6,7 +6,7 @@ from sqlalchemy import inspect
 
 from replydeck.app import create_app
 from replydeck.extensions import db
-from tests.conftest import build_settings
+from tests.app_settings import build_settings
 from tests.database import connect, create_temporary_database
 
 

@@ -4,10 +4,9 @@ from apiflask import APIBlueprint, EmptySchema
 from kombu.exceptions import OperationalError as BrokerError
 
 from replydeck.accounts.models import User
-from replydeck.accounts.service import deactivate_user
+from replydeck.accounts.service import mark_user_for_deletion
 from replydeck.accounts.tasks import erase_user
 from replydeck.auth.sessions import get_current_user, token_auth
-from replydeck.clock import get_current_time
 from replydeck.extensions import db
 
 logger = logging.getLogger(__name__)
@@ -21,9 +20,7 @@ blueprint = APIBlueprint("accounts", __name__)
 def request_deletion() -> str:
     """Sign the user out everywhere, block sign-in, and erase their personal data."""
     user_id = get_current_user().id
-    user = db.session.get_one(User, user_id)
-    user.deletion_requested_at = get_current_time()
-    deactivate_user(user)
+    mark_user_for_deletion(db.session.get_one(User, user_id))
     try:
         erase_user.delay(user_id)
     except BrokerError:

@@ -1,4 +1,4 @@
-"""Provisioning. Functions that take `commit` can be combined into one transaction."""
+"""Provisioning. Each function that changes an account commits, unless `commit` is false."""
 
 import unicodedata
 
@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from replydeck.accounts.models import Company, Role, User
 from replydeck.auth.sessions import delete_user_credentials
+from replydeck.clock import get_current_time
 from replydeck.extensions import db
 from replydeck.sync.events import notify_sessions, notify_users
 
@@ -65,6 +66,11 @@ def set_role(user: User, role: Role) -> None:
 def deactivate_user(user: User) -> None:
     user.active = False
     revoke_sessions(user)
+
+
+def mark_user_for_deletion(user: User) -> None:
+    user.deletion_requested_at = get_current_time()
+    deactivate_user(user)
 
 
 def reactivate_user(user: User) -> None:

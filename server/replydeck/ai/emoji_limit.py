@@ -16,7 +16,7 @@ MAX_EMOJI_COUNT = {
 TEXT_SYMBOLS = frozenset("©®™‼⁉↔↕↖↗↘↙↩↪▪▫◻◼")
 KEYCAP = "\N{COMBINING ENCLOSING KEYCAP}"
 REMOVAL_MARKER = "\0"
-GAP_PATTERN = re.compile(rf" *{REMOVAL_MARKER}[{REMOVAL_MARKER} ]*")
+REMOVAL_PATTERN = re.compile(rf" *{REMOVAL_MARKER}[{REMOVAL_MARKER} ]*")
 
 
 def limit_emoji(text: str, emoji_range: EmojiRange) -> str:
@@ -29,13 +29,13 @@ def limit_emoji(text: str, emoji_range: EmojiRange) -> str:
         # A keycap's digit carries meaning, as in a numbered step.
         return sequence[0] if sequence.endswith(KEYCAP) else REMOVAL_MARKER
 
-    return GAP_PATTERN.sub(_close_gap, emoji.replace_emoji(text, replace_excess))
+    return REMOVAL_PATTERN.sub(_collapse_spaces, emoji.replace_emoji(text, replace_excess))
 
 
-def _close_gap(gap: re.Match[str]) -> str:
+def _collapse_spaces(removal: re.Match[str]) -> str:
     """Return the spacing that replaces a run of removed emoji and its adjacent spaces."""
-    previous = gap.string[gap.start() - 1 : gap.start()]
-    following = gap.string[gap.end() : gap.end() + 1]
+    previous = removal.string[removal.start() - 1 : removal.start()]
+    following = removal.string[removal.end() : removal.end() + 1]
     if not previous.strip() or not following.strip():
         return ""
-    return " " if gap[0].endswith(" ") or following.isalnum() else ""
+    return " " if removal[0].endswith(" ") or following.isalnum() else ""

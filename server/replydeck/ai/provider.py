@@ -8,8 +8,8 @@ from typing import Protocol
 from replydeck.accounts.models import EmojiRange, Tone
 from replydeck.ai.models import AiRequestKind
 
+# The `language` value that selects the language of the input text.
 SOURCE_LANGUAGE = "auto"
-"""The `language` value that selects the language of the input text."""
 
 
 @dataclass(frozen=True)

@@ -91,7 +91,7 @@ class Batch:
     def preferences(self) -> Preferences | None:
         return db.session.get(Preferences, self.user_id)
 
-    def can_see(self, record: LibraryRecord) -> bool:
+    def is_visible(self, record: LibraryRecord) -> bool:
         return record.owner_user_id in (None, self.user_id)
 
     def get_owner_id(self, scope: Scope) -> UUID | None:
@@ -100,7 +100,7 @@ class Batch:
     def get_live_category(self, category_id: UUID | None) -> Category | None:
         """Return None for a category that is unknown, deleted or another user's."""
         category = self.categories.get(category_id) if category_id else None
-        return category if category and not category.deleted and self.can_see(category) else None
+        return category if category and not category.deleted and self.is_visible(category) else None
 
     def resolve_conflict(
         self, change: VersionedChange, stored: SyncedRecord | None
@@ -140,5 +140,6 @@ class Batch:
         self._changed_templates.clear()
 
     def _clamp_time(self, updated_at: datetime) -> datetime:
+        """Cap `updated_at` at the server's time, and truncate it to the API's milliseconds."""
         time = min(updated_at, self.now)
         return time.replace(microsecond=time.microsecond // 1000 * 1000)

@@ -37,9 +37,10 @@ def upsert_category(batch: Batch, change: CategoryUpsert) -> Resolution:
         if batch.category_counts[owner_id] >= MAX_CATEGORIES_PER_LIBRARY:
             return reject_change(RejectionCode.LIMIT_REACHED)
         batch.category_counts[owner_id] += 1
-        category = batch.categories[change.id] = category or Category(
+        category = category or Category(
             company_id=batch.company.id, id=change.id, owner_user_id=owner_id, scope=change.scope
         )
+        batch.categories[change.id] = category
         category.parent_id = parent.id if parent else None
         category.level = parent.level + 1 if parent else 1
         category.sort_index = change.sort_index

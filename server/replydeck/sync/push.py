@@ -29,7 +29,8 @@ def push_changes(user: User, changes: Sequence[Change]) -> PushResponse:
 
     # Replays skip the permission check: a change that was applied stays applied after a demotion.
     resolutions = _load_receipts(user, changes)
-    new_changes = list({c.change_id: c for c in changes if c.change_id not in resolutions}.values())
+    changes_by_id = {change.change_id: change for change in changes}
+    new_changes = [c for c in changes_by_id.values() if c.change_id not in resolutions]
     _require_permissions(batch, user, new_changes)
 
     change_ids = [change.change_id for change in new_changes]
@@ -83,7 +84,7 @@ def _is_allowed(batch: Batch, user: User, change: Change) -> bool:
     if isinstance(change, InvalidChange):
         return True
     if stored := _get_library_record(batch, change):
-        if not batch.can_see(stored):
+        if not batch.is_visible(stored):
             return False
         scope = stored.scope
     elif isinstance(change, TemplateUpsert | CategoryUpsert):
@@ -107,7 +108,7 @@ def _get_visible_record(batch: Batch, change: Change) -> object:
     if change.id and change.record_type == "favorite":
         return batch.favorites[change.id].get(batch.user_id)
     record = _get_library_record(batch, change)
-    return record if record and batch.can_see(record) else None
+    return record if record and batch.is_visible(record) else None
 
 
 def _build_result(batch: Batch, change: Change, resolution: Resolution) -> ChangeResult:

@@ -22,7 +22,7 @@ def raise_body_limit() -> None:
 @blueprint.auth_required(token_auth)
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
-def pull(query_data: PullQuery) -> Response:
+def pull_records(query_data: PullQuery) -> Response:
     """Return one page of the records that changed after `since`, including tombstones."""
     page = pull_changes(get_current_user(), query_data.since or MIN_TIMESTAMP)
     return Response(page, mimetype="application/json")
@@ -33,6 +33,6 @@ def pull(query_data: PullQuery) -> Response:
 @blueprint.input(PushRequest)
 @blueprint.output(PushResponse)
 @blueprint.doc(responses={403: "`account_inactive`, or `forbidden` with a PushResponse as details"})
-def push(json_data: PushRequest) -> PushResponse:
+def push_records(json_data: PushRequest) -> PushResponse:
     """Apply a device's queued changes in order."""
     return push_changes(get_current_user(), json_data.changes)

@@ -33,12 +33,13 @@ def upsert_template(batch: Batch, change: TemplateUpsert) -> Resolution:
     elif outcome is ChangeOutcome.CONFLICT_WON and is_new_text:
         _preserve_unseen_text(batch, change, stored)
 
-    template = batch.templates[change.id] = stored or Template(
+    template = stored or Template(
         company_id=batch.company.id,
         id=change.id,
         owner_user_id=batch.get_owner_id(change.scope),
         scope=change.scope,
     )
+    batch.templates[change.id] = template
     template.category_id = category.id if category else None
     template.title = change.title
     template.body = change.body

@@ -10,7 +10,7 @@ from replydeck.templates.models import Favorite
 
 def set_favorite(batch: Batch, change: FavoriteSet) -> Resolution:
     template = batch.templates.get(change.id)
-    if template is None or template.deleted or not batch.can_see(template):
+    if template is None or template.deleted or not batch.is_visible(template):
         if change.deleted:
             return Resolution(ChangeOutcome.APPLIED)
         return reject_change(RejectionCode.TEMPLATE_NOT_FOUND)
@@ -20,9 +20,10 @@ def set_favorite(batch: Batch, change: FavoriteSet) -> Resolution:
     if outcome is ChangeOutcome.CONFLICT_LOST:
         return Resolution(outcome)
 
-    favorite = batch.favorites[change.id][batch.user_id] = stored or Favorite(
+    favorite = stored or Favorite(
         company_id=batch.company.id, user_id=batch.user_id, template_id=change.id
     )
+    batch.favorites[change.id][batch.user_id] = favorite
     batch.write_version(favorite, change.updated_at)
     if stored is None or stored.deleted:
         favorite.created_at = favorite.updated_at
@@ -35,7 +36,8 @@ def set_preferences(batch: Batch, change: PreferencesSet) -> Resolution:
     if outcome is ChangeOutcome.CONFLICT_LOST:
         return Resolution(outcome)
 
-    preferences = batch.preferences = batch.preferences or Preferences(user_id=batch.user_id)
+    preferences = batch.preferences or Preferences(user_id=batch.user_id)
+    batch.preferences = preferences
     preferences.tone = change.tone
     preferences.output_language = change.output_language
     preferences.emoji_range = change.emoji_range

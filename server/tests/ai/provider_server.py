@@ -10,6 +10,8 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 from werkzeug.test import EnvironBuilder
 
+from tests.loopback import HOST
+
 
 @dataclass
 class ScriptedResponse:
@@ -42,14 +44,14 @@ def build_error(code=None, message="The request failed."):
 
 class ProviderServer(ThreadingHTTPServer):
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), ProviderHandler)
+        super().__init__((HOST, 0), ProviderHandler)
         self.responses = deque()
         self.requests = []
         self.stopped = threading.Event()
 
     @property
     def base_url(self):
-        return f"http://127.0.0.1:{self.server_port}/v1"
+        return f"http://{HOST}:{self.server_port}/v1"
 
     def enqueue_response(self, body=None, **options):
         self.responses.append(ScriptedResponse(body, **options))

@@ -18,7 +18,7 @@ from replydeck.ai.emoji_limit import limit_emoji
         ("1️⃣ Open the app", "1 Open the app"),
     ],
 )
-def test_range_none_removes_emoji_and_closes_the_gap(text, expected):
+def test_range_none_removes_emoji_and_collapses_the_spaces(text, expected):
     assert limit_emoji(text, EmojiRange.NONE) == expected
 
 

@@ -1,7 +1,6 @@
 """Text and audio that pass through an AI endpoint leave no copy on the server."""
 
 import logging
-import subprocess
 import tempfile
 
 import pytest
@@ -11,7 +10,7 @@ from sqlalchemy import text
 from replydeck.extensions import Base, db
 from tests.ai.builders import ALL_PATHS, build_payload, post_valid_request
 from tests.ai.provider_server import build_completion, build_drafts_completion, build_error
-from tests.processes import HOST, find_free_port
+from tests.managed_process import RedisProcess
 
 MARKER = "zebramarker"
 
@@ -26,15 +25,14 @@ PROVIDER_RESPONSES = {
 
 
 @pytest.fixture(scope="module")
-def redis_url():
-    port = find_free_port()
-    command = ["redis-server", "--bind", HOST, "--port", str(port), "--save", ""]
-    with subprocess.Popen(command, stdout=subprocess.PIPE, text=True) as process:
-        try:
-            assert any("Ready to accept connections" in line for line in process.stdout)
-            yield f"redis://{HOST}:{port}"
-        finally:
-            process.terminate()
+def redis_url(tmp_path_factory):
+    redis = RedisProcess(tmp_path_factory.mktemp("redis"))
+    redis.start()
+    try:
+        redis.wait_until_ready()
+        yield redis.url
+    finally:
+        redis.kill()
 
 
 @pytest.fixture

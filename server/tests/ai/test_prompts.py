@@ -4,7 +4,7 @@ import pytest
 
 from replydeck.accounts.models import EmojiRange, Tone
 from replydeck.ai.models import AiRequestKind
-from replydeck.ai.prompts import TASKS, build_messages
+from replydeck.ai.prompts import TASK_RULES, build_messages
 from replydeck.ai.provider import Reference
 from tests.ai.builders import build_draft_request
 
@@ -33,12 +33,12 @@ def test_each_free_text_stays_in_its_own_json_field():
     }
 
 
-@pytest.mark.parametrize("kind", TASKS)
+@pytest.mark.parametrize("kind", TASK_RULES)
 def test_every_prompt_forbids_invented_facts(kind):
     assert "Never invent amounts, dates, links" in build_system_prompt(kind=kind)
 
 
-@pytest.mark.parametrize("kind", TASKS)
+@pytest.mark.parametrize("kind", TASK_RULES)
 def test_every_prompt_states_the_range_none(kind):
     assert "Use no emoji." in build_system_prompt(kind=kind, emoji_range=EmojiRange.NONE)
 

@@ -9,7 +9,7 @@ from werkzeug.serving import make_server
 from replydeck.accounts.models import Role
 from replydeck.extensions import db
 from tests.actors import Actor
-from tests.processes import HOST
+from tests.loopback import HOST
 
 
 @pytest.fixture
