@@ -13,7 +13,7 @@ from replydeck.accounts.service import (
 from replydeck.cli import ImportCounts
 from replydeck.csv_files import CsvFile, InvalidFileError, InvalidRowsError, Table
 from replydeck.extensions import db
-from replydeck.sync.events import notify_room
+from replydeck.sync.events import notify_users
 
 _EMAIL_COLUMNS = ["email", "e_mail", "email_address", "e_mail_address"]
 _FIELDS_BY_COLUMN = {
@@ -57,8 +57,7 @@ class UserImport:
 
     def commit(self) -> None:
         db.session.commit()
-        for user_id in self._updated_user_ids:
-            notify_room(user_id)
+        notify_users(self._updated_user_ids)
 
     def _apply_row(self, email: str, name: str, role: Role | None) -> None:
         user = find_user_by_email(email)
