@@ -134,6 +134,17 @@ describe('search', () => {
     expect(await searchTitles(device, 'paid')).toEqual(['C']);
   });
 
+  test('finds the inside of a word after a restart', async () => {
+    const device = await createOfflineDevice({
+      templates: [{ title: 'Prepaid' }],
+    });
+    await search(device, 'paid');
+
+    await device.restart();
+
+    expect(await searchTitles(device, 'paid')).toEqual(['Prepaid']);
+  });
+
   test('its pages hold exactly the templates that contain every word', async () => {
     const createText = (maxLength: number) =>
       fc.string({

@@ -1,5 +1,6 @@
-import type { Cache } from './Cache';
+import type { Cache, Transaction } from './Cache';
 import { splitTokens, toIndexText } from './indexText';
+import { buildInserts } from './sql';
 
 /** Keeps a result row under the 2 MB that an Android cursor can hold. */
 const WORDS_PER_CHUNK = 20_000;
@@ -38,7 +39,16 @@ export class WordList {
   }
 }
 
-/** Reads the words from the full-text index, and keeps them until a template changes. */
+/** Every transaction that changes a template calls this. */
+export function invalidateWords(transaction: Transaction): void {
+  transaction.statements.push(['DELETE FROM word_chunk', []]);
+  transaction.hasChangedTemplates = true;
+}
+
+/**
+ * Listing the words scans the whole full-text index, so the list is kept, in
+ * memory and for the next start, until a template changes.
+ */
 export class Vocabulary {
   private readonly cache: Cache;
   private loaded: { version: number; words: WordList } | null = null;
@@ -52,12 +62,34 @@ export class Vocabulary {
     if (this.loaded?.version === version) {
       return this.loaded.words;
     }
-    const words = new WordList(await this.loadChunks(''));
-    this.loaded = { version, words };
-    return words;
+    const rows = await this.cache.query<{ words: string }>(
+      'SELECT words FROM word_chunk',
+    );
+    let chunks = rows.map(row => row.words);
+    if (chunks.length === 0) {
+      chunks = await this.scanIndex('');
+      // Without the copy, the next start only scans again.
+      this.storeChunks(chunks, version).catch(() => undefined);
+    }
+    this.loaded = { version, words: new WordList(chunks) };
+    return this.loaded.words;
   }
 
-  private async loadChunks(previousWord: string): Promise<string[]> {
+  private storeChunks(chunks: string[], version: number): Promise<void> {
+    return this.cache.write(transaction => {
+      if (chunks.length > 0 && this.cache.templateVersion === version) {
+        transaction.statements.push(
+          ['DELETE FROM word_chunk', []],
+          ...buildInserts(
+            'INSERT INTO word_chunk (words)',
+            chunks.map(words => [words]),
+          ),
+        );
+      }
+    });
+  }
+
+  private async scanIndex(previousWord: string): Promise<string[]> {
     const [chunk] = await this.cache.query<{
       words: string | null;
       lastWord: string;
@@ -68,7 +100,7 @@ export class Vocabulary {
       [previousWord, WORDS_PER_CHUNK],
     );
     return chunk?.words
-      ? [chunk.words, ...(await this.loadChunks(chunk.lastWord))]
+      ? [chunk.words, ...(await this.scanIndex(chunk.lastWord))]
       : [];
   }
 }

@@ -32,6 +32,9 @@ const INITIAL_SCHEMA = [
   'CREATE VIRTUAL TABLE template_search USING fts4(content="template", search_title, search_body)',
   'CREATE VIRTUAL TABLE template_word USING fts4aux(template_search)',
 
+  // A copy of `template_word` that loads quickly. Every change of a template empties it.
+  'CREATE TABLE word_chunk (words TEXT NOT NULL)',
+
   // Lets the category tree load without counting templates.
   `CREATE TABLE template_count (
     scope TEXT NOT NULL,

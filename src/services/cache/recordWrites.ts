@@ -2,6 +2,7 @@ import type { Category, Template } from '../../domain/records';
 import type { Transaction } from './Cache';
 import { toIndexText } from './indexText';
 import { buildDeletes, buildInserts } from './sql';
+import { invalidateWords } from './Vocabulary';
 
 export type StoredTemplate = Omit<Template, 'isFavorite' | 'isPending'>;
 export type StoredCategory = Omit<Category, 'isPending'>;
@@ -18,7 +19,9 @@ export function deleteRecords(
   ids: string[],
 ): void {
   transaction.statements.push(...buildDeletes(table, ids));
-  transaction.hasChangedTemplates ||= table === 'template' && ids.length > 0;
+  if (table === 'template' && ids.length > 0) {
+    invalidateWords(transaction);
+  }
 }
 
 export function putTemplates(

@@ -1,6 +1,7 @@
 import type { PullResponse } from '../api/types';
 import type { AppServices } from '../appServices';
 import type { Cache, Transaction } from '../cache/Cache';
+import { invalidateWords } from '../cache/Vocabulary';
 import { writeValue } from '../storage/deviceStorage';
 import { loadPendingKeys } from './changeQueue';
 import { storeServerRecords } from './serverRecords';
@@ -36,7 +37,7 @@ function discardSyncedRecords(transaction: Transaction): void {
     ]);
   }
   transaction.statements.push(['DELETE FROM pull_position', []]);
-  transaction.hasChangedTemplates = true;
+  invalidateWords(transaction);
 }
 
 /** Stores the page that was requested with `since`, in one transaction with its cursor. */
