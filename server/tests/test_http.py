@@ -111,6 +111,12 @@ def test_log_has_no_content_query_string_or_token(member, read_log):
     assert member.token not in str(read_log())
 
 
+def test_query_string_is_removed_from_the_log_message_of_a_library(read_log):
+    logging.getLogger("library").error("Error handling request /auth/open?token=%s", MARKER)
+
+    assert read_log()[0]["event"] == "Error handling request /auth/open"
+
+
 def test_unexpected_exception_is_reported_without_its_message(member, read_log, monkeypatch):
     def raise_error(*_):
         raise ValueError(MARKER)

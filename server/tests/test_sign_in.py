@@ -5,7 +5,9 @@ import pytest
 from sqlalchemy import select, update
 
 from replydeck.accounts.models import Company
+from replydeck.auth.links import create_sign_in_token
 from replydeck.auth.models import SignInToken
+from replydeck.auth.tasks import send_sign_in_email
 from replydeck.clock import get_current_time
 from replydeck.extensions import db
 from tests.fakes.mailer import extract_link, extract_token
@@ -54,6 +56,14 @@ def test_deactivated_user_gets_no_link(client, member):
     member.deactivate()
 
     assert request_link(client, member.email).status_code == 404
+
+
+def test_queued_mail_is_not_sent_to_a_deactivated_user(member, mailer):
+    member.deactivate()
+
+    send_sign_in_email.delay(member.id).get()
+
+    assert mailer.emails == []
 
 
 @pytest.mark.parametrize("email", ["", "no-at-sign", "a\x00@b.example", "\ud83d@b.example", 7])
@@ -115,6 +125,14 @@ def test_token_expires_after_15_minutes(app, client, token, age_minutes, expecte
 
 def test_token_of_a_deactivated_user_is_invalid(client, member, token):
     member.deactivate()
+
+    assert verify_token(client, token).json["code"] == "invalid_link"
+
+
+def test_token_created_during_a_deactivation_is_invalid(app, client, member):
+    member.deactivate()
+    with app.app_context():
+        token = create_sign_in_token(member.id)
 
     assert verify_token(client, token).json["code"] == "invalid_link"
 

@@ -41,7 +41,3 @@ def _find_valid_session_ids(is_recipient: ColumnElement[bool]) -> list[UUID]:
     # `db.session` would keep its connection while the emitter waits for Redis.
     with db.engine.connect() as connection:
         return list(connection.scalars(query))
-
-
-def notify_room(user_id: UUID) -> None:
-    notify_users([user_id])

@@ -22,10 +22,11 @@ REFUND_QUESTION = "When will the refund be on my card?"
 
 @pytest.fixture(autouse=True)
 def templates(manager):
-    return {
-        title: manager.create_template(scope="company", title=title, body=body)
+    changes = [
+        build_template_upsert(scope="company", title=title, body=body)
         for title, body in LIBRARY.items()
-    }
+    ]
+    return {result["template"]["title"]: result["template"] for result in manager.push(*changes)}
 
 
 def list_source_titles(actor, message):
@@ -116,6 +117,15 @@ def test_a_template_of_another_company_with_the_same_id_is_never_used(
     template_id = templates["Refund timing"]["id"]
     other_company_manager.create_template(id=template_id, scope="company", title="Refund card")
     assert list_source_titles(member, REFUND_QUESTION) == ["Refund timing"]
+
+
+def test_a_category_of_another_company_with_the_same_id_never_matches(
+    member, manager, other_company_manager
+):
+    category, *_ = create_categories(manager, "Other", "Billing", "Shipping", "Accounts")
+    create_in_category(manager, category, "Standard answer")
+    other_company_manager.create_category(id=category["id"], scope="company", name="Loyalty points")
+    assert list_source_titles(member, "loyalty points") == []
 
 
 def test_a_matching_category_in_an_empty_library_gives_no_source(other_company_manager):

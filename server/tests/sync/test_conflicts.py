@@ -91,6 +91,14 @@ def test_identical_text_makes_no_copy(alice, bob, base, minutes_ago):
     assert list_copied_bodies(alice) == list_copied_bodies(bob) == []
 
 
+def test_losing_edit_of_only_the_title_is_kept(alice, bob, base):
+    alice.push_one(build_template_upsert(base, title="Alice", updatedAt=format_time(10)))
+
+    bob.push_one(build_template_upsert(base, title="Bob", updatedAt=format_time(20)))
+
+    assert [t["title"] for t in bob.list_templates()] == ["Alice", "Bob (conflicted copy)"]
+
+
 def test_text_that_the_winner_had_seen_makes_no_copy(alice, bob, base):
     alice.push_one(build_template_upsert(base, shortcut="late", updatedAt=format_time(20)))
 

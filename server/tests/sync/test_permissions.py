@@ -77,6 +77,15 @@ def test_replayed_change_id_does_not_return_another_members_record(member, manag
     assert manager.push_one({**change, "id": member.create_template()["id"]})["template"] is None
 
 
+def test_change_id_of_another_user_is_not_a_replay(member, manager):
+    change = build_template_upsert()
+    manager.push_one(change)
+
+    member.push_one({**build_template_upsert(), "changeId": change["changeId"]})
+
+    assert len(member.list_templates()) == 1
+
+
 def test_another_members_records_cannot_be_referenced(member, manager):
     template, category = create_records(member, "personal")
 

@@ -1,7 +1,7 @@
 from replydeck.accounts.models import Role
 from tests.actors import build_template_upsert
 from tests.database import connect
-from tests.database_locks import wait_for_blocked_writes
+from tests.database_locks import block_writes, wait_for_blocked_writes
 
 
 def post_change(actor, change):
@@ -18,3 +18,14 @@ def test_push_that_waited_for_the_company_lock_sees_a_demotion(
         manager.set_role(Role.MEMBER)
 
     assert push.result().json["code"] == "forbidden"
+
+
+def test_erasure_includes_a_push_that_was_in_progress(member, database, database_url, executor):
+    with block_writes(database_url, "change_receipts"):
+        push = executor.submit(post_change, member, build_template_upsert())
+        wait_for_blocked_writes(database)
+        deletion = executor.submit(member.client.post, "/me/deletion")
+        wait_for_blocked_writes(database, write_count=2)
+
+    assert (push.result().status_code, deletion.result().status_code) == (200, 204)
+    assert database.execute("SELECT id FROM templates").fetchall() == []
