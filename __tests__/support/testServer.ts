@@ -45,6 +45,14 @@ export function setUpServer() {
       return Object.assign(device, { proxy });
     },
 
+    /** Two devices of the same user. */
+    async startDevicePair() {
+      return [
+        await context.startDevice(context.company.member),
+        await context.startDevice(context.company.member),
+      ];
+    },
+
     /** Requests a link on `device` and returns it from the mail. */
     async requestLink(device: TestDevice, user: TestUser) {
       device.dispatch(linkRequested(user.email));
