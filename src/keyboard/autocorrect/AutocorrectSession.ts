@@ -1,7 +1,7 @@
 import type { Dictionary } from './Dictionary';
-import { copyLetterCase } from './letterCase';
+import { copyLetterCase, hasCapital } from './letterCase';
 import { normalizeWord, parseWordContext } from './parseWordContext';
-import { rankWords } from './rankWords';
+import { findSimilarWords, rankWords, type Ranking } from './rankWords';
 import { getLetterCosts } from './touchModel';
 import type { LetterKey, Suggestions, TypingContext } from './types';
 
@@ -9,7 +9,7 @@ const CANDIDATE_COUNT = 2;
 /** Templates hold everyday words too, such as `in` and `on`. Those stay correctable. */
 const MAX_EVERYDAY_WORD_COST = 11;
 
-/** A long press is no slip, and a final apostrophe is a possessive or a closing quote. */
+/** An accent takes a long press, and a final apostrophe is a possessive or a closing quote. */
 function hasDeliberateCharacter(
   word: string,
   letterKeys: readonly LetterKey[],
@@ -63,34 +63,17 @@ export class AutocorrectSession {
           letterKeys,
         ),
       );
-    const { words, isConfident } = rankWords(
-      dictionary,
-      stem,
-      letterCosts,
-      context.recentWords,
-    );
-
-    const [bestWord = ''] = words;
+    const ranking = rankWords(dictionary, stem, letterCosts, context);
+    const candidates = this.listCandidates(typedWord, ranking);
+    const [bestWord = ''] = ranking.words;
     const lacksOnlyApostrophe =
       dictionary.getSpelling(bestWord).replace("'", '') === typedWord;
     const isCorrected =
-      isConfident &&
+      ranking.isConfident &&
       (lacksOnlyApostrophe || !context.isNameOrAcronym) &&
       !hasDeliberateCharacter(word, letterKeys) &&
       !this.isProtected(word) &&
       !this.isProtected(stem);
-
-    const suffix = typedWord.slice(stem.length);
-    // Other words rarely take the suffix too: `orders's` for `order's`.
-    const alternatives = suffix ? words.slice(0, isConfident ? 1 : 0) : words;
-    const lacksCapital = !isConfident && dictionary.getSpelling(stem) !== stem;
-    const candidates = (lacksCapital ? [stem, ...alternatives] : alternatives)
-      .slice(0, CANDIDATE_COUNT + 1)
-      .map(
-        match => copyStyle(typedWord, dictionary.getSpelling(match)) + suffix,
-      )
-      .filter(candidate => candidate !== typedWord)
-      .slice(0, CANDIDATE_COUNT);
     return {
       typedWord,
       candidates,
@@ -101,6 +84,37 @@ export class AutocorrectSession {
   /** Stops corrections of `word` in this field. */
   keepWord(word: string): void {
     this.keptWords.add(normalizeWord(word));
+  }
+
+  private listCandidates(
+    typedWord: string,
+    { words, isConfident }: Ranking,
+  ): string[] {
+    const { dictionary } = this;
+    const word = normalizeWord(typedWord);
+    const stem = dictionary.removeSuffix(word);
+    const suffix = typedWord.slice(stem.length);
+    const formatWord = (match: string): string =>
+      copyStyle(typedWord, dictionary.getSpelling(match));
+
+    // Other words rarely take the suffix too: `orders's` for `order's`.
+    const maxCount = suffix ? Number(isConfident) : CANDIDATE_COUNT;
+    const candidates = words
+      .slice(0, maxCount)
+      .map(match => formatWord(match) + suffix);
+    const lacksCapital =
+      !hasCapital(typedWord) && hasCapital(dictionary.getSpelling(word));
+    if (lacksCapital && !isConfident) {
+      candidates.unshift(formatWord(word));
+    }
+    if (candidates.length < CANDIDATE_COUNT) {
+      candidates.push(
+        ...findSimilarWords(dictionary, word, CANDIDATE_COUNT).map(formatWord),
+      );
+    }
+    return [...new Set(candidates)]
+      .filter(candidate => candidate !== typedWord)
+      .slice(0, CANDIDATE_COUNT);
   }
 
   private isProtected(word: string): boolean {

@@ -42,11 +42,15 @@ export class WordTrie {
 
   /** Returns Infinity for a word that is not in the trie. */
   getWordCost(word: string): number {
+    return this.wordCosts[this.findNode(word)]!;
+  }
+
+  findNode(prefix: string): number {
     let node = ROOT_NODE;
-    for (let index = 0; index < word.length; index++) {
-      node = this.findChild(node, word.charCodeAt(index));
+    for (let index = 0; index < prefix.length; index++) {
+      node = this.findChild(node, prefix.charCodeAt(index));
     }
-    return this.wordCosts[node]!;
+    return node;
   }
 
   getWord(lastNode: number): string {

@@ -4,6 +4,8 @@ import type { Dictionary } from './Dictionary';
 /** A name, a term or a slang word that the dictionary lacks. */
 const UNKNOWN_WORD_COST = 9;
 const UNKNOWN_LETTER_COST = 1.9;
+/** An unknown word is far more likely to be meant if it can be a name. */
+const NAME_BONUS = 4;
 /** Replacing a real word is the mistake that users mind most. */
 const KNOWN_WORD_BONUS = 1;
 
@@ -21,6 +23,10 @@ const MAX_LOG_ODDS_PER_WORD = 6;
 
 export function getUnknownWordCost(word: string): number {
   return UNKNOWN_WORD_COST + UNKNOWN_LETTER_COST * word.length;
+}
+
+export function getNameCost(word: string): number {
+  return getUnknownWordCost(word) - NAME_BONUS;
 }
 
 function getNativeWordCost(dictionary: Dictionary, word: string): number {

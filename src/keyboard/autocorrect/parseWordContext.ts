@@ -1,6 +1,6 @@
 import { hasCapital } from './letterCase';
 
-interface WordContext {
+export interface WordContext {
   typedWord: string;
   /** The normalized words before it, oldest first. */
   recentWords: string[];

@@ -21,6 +21,25 @@ const INITIAL_ERROR_LIMIT = 7;
 const ERROR_LIMIT_PER_LETTER = 1.25;
 const MAX_ERROR_LIMIT = 16;
 
+/** Adds to `matches` the best words below `node`, each with its own cost plus `cost`. */
+export function searchCompletions(
+  trie: WordTrie,
+  node: number,
+  cost: number,
+  matches: MatchCollector,
+): void {
+  const { firstChildren, nextSiblings, subtreeCosts, wordCosts } = trie;
+  for (let child = firstChildren[node]!; child; child = nextSiblings[child]!) {
+    if (cost + subtreeCosts[child]! >= matches.maxCompletionCost) {
+      return;
+    }
+    if (cost + wordCosts[child]! < matches.maxCompletionCost) {
+      matches.addCompletion(trie.getWord(child), cost + wordCosts[child]!);
+    }
+    searchCompletions(trie, child, cost, matches);
+  }
+}
+
 /**
  * Adds to `matches` the words that `typedWord` may stand for, each with its own
  * cost plus that of the typing errors. A depth-first branch-and-bound search.
@@ -48,22 +67,6 @@ export function searchTrie(
     ),
   );
 
-  function visitCompletions(node: number, cost: number): void {
-    for (
-      let child = firstChildren[node]!;
-      child;
-      child = nextSiblings[child]!
-    ) {
-      if (cost + subtreeCosts[child]! >= matches.maxCompletionCost) {
-        return;
-      }
-      if (cost + wordCosts[child]! < matches.maxCompletionCost) {
-        matches.addCompletion(trie.getWord(child), cost + wordCosts[child]!);
-      }
-      visitCompletions(child, cost);
-    }
-  }
-
   /** The letters down to `node` account for the typed letters before `index`, at `cost`. */
   function visitNode(node: number, index: number, cost: number): void {
     if (!node || cost + subtreeCosts[node]! > matches.maxCost) {
@@ -79,7 +82,7 @@ export function searchTrie(
       if (cost + wordCosts[node]! <= matches.maxCost) {
         matches.addWholeWord(trie.getWord(node), cost + wordCosts[node]!);
       }
-      visitCompletions(node, cost + COMPLETION_COST);
+      searchCompletions(trie, node, cost + COMPLETION_COST, matches);
     }
 
     const nextCosts = letterCosts[index + 1];

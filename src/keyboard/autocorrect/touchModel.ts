@@ -1,4 +1,5 @@
-import type { LetterKey, TouchPoint } from './types';
+import type { Point } from '../input/geometry';
+import type { LetterKey } from './types';
 
 /** Standard deviations of a tap around the center of its key, as shares of the key's size. */
 const HORIZONTAL_DEVIATION = 0.29;
@@ -13,7 +14,7 @@ const MAX_NEAR_MISS_COST = 3.5;
 /** Costs by char code. A letter without an entry costs `MAX_SUBSTITUTION_COST`. */
 export type LetterCosts = ReadonlyMap<number, number>;
 
-function getTouchCost(touch: TouchPoint, key: LetterKey): number {
+function getTouchCost(touch: Point, key: LetterKey): number {
   const x = ((touch.x - key.x) / key.width - 0.5) / HORIZONTAL_DEVIATION;
   const y = ((touch.y - key.y) / key.height - 0.5) / VERTICAL_DEVIATION;
   return (x * x + y * y) / 2;
@@ -25,7 +26,7 @@ function getTouchCost(touch: TouchPoint, key: LetterKey): number {
  */
 export function getLetterCosts(
   letter: string,
-  touch: TouchPoint | null,
+  touch: Point | null,
   letterKeys: readonly LetterKey[],
 ): LetterCosts {
   const costs = new Map<number, number>();

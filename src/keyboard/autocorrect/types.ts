@@ -1,16 +1,9 @@
-export interface TouchPoint {
-  x: number;
-  y: number;
-}
+import type { Point, Size } from '../input/geometry';
 
-/** The rectangle of a letter key, in the coordinates of `TouchPoint`. */
-export interface LetterKey {
+/** The rectangle of a letter key, in the coordinates of the touches. */
+export interface LetterKey extends Point, Size {
   /** In lower case. */
   letter: string;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
 }
 
 export interface TypingContext {
@@ -20,14 +13,14 @@ export interface TypingContext {
    * its end. A character without one (null, or before the first) was not typed
    * with a tap on a letter key.
    */
-  touches: readonly (TouchPoint | null)[];
+  touches: readonly (Point | null)[];
   letterKeys: readonly LetterKey[];
 }
 
 export interface Suggestions {
   /** The end of `textBeforeCursor` that a candidate replaces. */
   typedWord: string;
-  /** At most two other words, best first, in the case of `typedWord`. */
+  /** Two other words, best first, in the case of `typedWord`. */
   candidates: string[];
   /** What a separator applies: `candidates[0]`, or null to keep `typedWord`. */
   correction: string | null;
