@@ -6,7 +6,8 @@ import messages from 'emojibase-data/en/messages.json';
 const OUTPUT_PATH = 'src/assets/emoji.generated.json';
 /** The newest version in emojiCatalog.ts. */
 const MAX_EMOJI_VERSION = 15.1;
-/** One slip of a finger would send it to a customer. */
+const LIGHT_SKIN_TONE = 1;
+/** An accidental tap would send it to a customer. */
 const EXCLUDED_LABEL = 'middle finger';
 
 function formatGroup({ key, order }: { key: string; order: number }): string {
@@ -16,12 +17,15 @@ function formatGroup({ key, order }: { key: string; order: number }): string {
     )
     .filter(({ label }) => label !== EXCLUDED_LABEL)
     .sort((first, second) => (first.order ?? 0) - (second.order ?? 0))
-    .map(({ emoji, label, tags = [], version }) => {
+    .map(({ emoji, label, tags = [], version, skins }) => {
       const labelWords = label.toLowerCase().split(' ');
       const keywords = tags.filter(tag => !labelWords.includes(tag)).join(' ');
       // emojibase also appends U+FE0F to emoji that need none.
       const text = emoji.replace(/^(\p{Emoji_Presentation})\uFE0F$/u, '$1');
-      return JSON.stringify([text, label, keywords, version]);
+      // The picker derives the other skin tones from the lightest.
+      const skin = skins?.find(({ tone }) => tone === LIGHT_SKIN_TONE);
+      const skinColumns = skin ? [skin.emoji, skin.version] : [];
+      return JSON.stringify([text, label, keywords, version, ...skinColumns]);
     });
   return `"${key}": [\n${rows.join(',\n')}\n]`;
 }

@@ -8,15 +8,33 @@ import type { Emoji } from './emojiCatalog';
 interface Props {
   emoji: Emoji;
   width: number;
+  onInsert?: () => void;
+  /** Called at a long press of an emoji that takes a skin tone. */
+  onShowSkinTones?: (emoji: Emoji) => void;
 }
 
-export const EmojiButton = memo(function EmojiButton({ emoji, width }: Props) {
+export const EmojiButton = memo(function EmojiButton({
+  emoji,
+  width,
+  onInsert,
+  onShowSkinTones,
+}: Props) {
   const { colors } = useTheme();
   const keyboard = useKeyboard();
+  const insertEmoji = (): void => {
+    keyboard.insertEmoji(emoji.text);
+    onInsert?.();
+  };
+  const showSkinTones = (): void => onShowSkinTones?.(emoji);
   return (
     <Touchable
       aria-label={emoji.name}
-      onPress={() => keyboard.insertEmoji(emoji.text)}
+      onPress={insertEmoji}
+      {...(emoji.lightSkinText !== undefined && {
+        onLongPress: showSkinTones,
+        accessibilityActions: [{ name: 'longpress', label: 'Skin tones' }],
+        onAccessibilityAction: showSkinTones,
+      })}
       style={[styles.button, { width }]}
     >
       <Text

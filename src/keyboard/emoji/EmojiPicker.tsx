@@ -21,7 +21,8 @@ import { useTheme } from '../../theme/ThemeContext';
 import { TextBuffer } from '../input/TextBuffer';
 import { useKeyboard } from '../KeyboardContext';
 import { EmojiButton } from './EmojiButton';
-import { getEmojiGroup, type EmojiGroupName } from './emojiCatalog';
+import { getEmojiGroup, type Emoji, type EmojiGroupName } from './emojiCatalog';
+import { SkinTonePicker } from './SkinTonePicker';
 
 const CATEGORIES: { name: EmojiGroupName; label: string; icon: LucideIcon }[] =
   [
@@ -40,6 +41,7 @@ export function EmojiPicker({ width }: { width: number }): ReactNode {
   const { colors } = useTheme();
   const keyboard = useKeyboard();
   const [groupName, setGroupName] = useState<EmojiGroupName>('smileys-emotion');
+  const [heldEmoji, setHeldEmoji] = useState<Emoji | null>(null);
   const emojis = useMemo(() => getEmojiGroup(groupName), [groupName]);
   const columnCount = Math.floor(width / MIN_TOUCH_TARGET);
 
@@ -66,7 +68,11 @@ export function EmojiPicker({ width }: { width: number }): ReactNode {
         keyExtractor={emoji => emoji.text}
         keyboardShouldPersistTaps="always"
         renderItem={({ item }) => (
-          <EmojiButton emoji={item} width={width / columnCount} />
+          <EmojiButton
+            emoji={item}
+            width={width / columnCount}
+            onShowSkinTones={setHeldEmoji}
+          />
         )}
       />
       <View style={[styles.footer, { borderColor: colors.divider }]}>
@@ -125,6 +131,9 @@ export function EmojiPicker({ width }: { width: number }): ReactNode {
           onPress={() => keyboard.typing.activateKey({ type: 'backspace' })}
         />
       </View>
+      {heldEmoji && (
+        <SkinTonePicker emoji={heldEmoji} onClose={() => setHeldEmoji(null)} />
+      )}
     </>
   );
 }

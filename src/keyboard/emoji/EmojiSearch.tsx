@@ -11,12 +11,14 @@ import { useKeyboard } from '../KeyboardContext';
 import { useBufferText } from '../panelState';
 import { BufferInput } from '../textInput/BufferInput';
 import { EmojiButton } from './EmojiButton';
-import { createEmojiSearch } from './emojiCatalog';
+import { createEmojiSearch, type Emoji } from './emojiCatalog';
+import { SkinTonePicker } from './SkinTonePicker';
 
 /** The search input and its results, above the keys. */
 export function EmojiSearch({ query }: { query: TextBuffer }): ReactNode {
   const keyboard = useKeyboard();
   const [searchEmoji] = useState(createEmojiSearch);
+  const [heldEmoji, setHeldEmoji] = useState<Emoji | null>(null);
   const queryText = useBufferText(query);
   const results = searchEmoji(queryText);
   return (
@@ -51,9 +53,13 @@ export function EmojiSearch({ query }: { query: TextBuffer }): ReactNode {
               key={emoji.text}
               emoji={emoji}
               width={MIN_TOUCH_TARGET}
+              onShowSkinTones={setHeldEmoji}
             />
           ))}
         </ScrollView>
+      )}
+      {heldEmoji && (
+        <SkinTonePicker emoji={heldEmoji} onClose={() => setHeldEmoji(null)} />
       )}
     </>
   );

@@ -9,7 +9,27 @@ export interface Emoji {
   name: string;
   /** Separated by spaces. */
   keywords: string;
+  /** `text` in the lightest skin tone, if it takes one. */
+  lightSkinText?: string;
 }
+
+type EmojiRow = [
+  text: string,
+  name: string,
+  keywords: string,
+  version: number,
+  lightSkinText?: string,
+  skinVersion?: number,
+];
+
+const LIGHT_SKIN_MODIFIER = '\u{1F3FB}';
+const SKIN_MODIFIERS = {
+  light: LIGHT_SKIN_MODIFIER,
+  'medium-light': '\u{1F3FC}',
+  medium: '\u{1F3FD}',
+  'medium-dark': '\u{1F3FE}',
+  dark: '\u{1F3FF}',
+};
 
 const MAX_RESULT_COUNT = 40;
 
@@ -35,10 +55,34 @@ function getSupportedEmojiVersion(): number {
 /** Leaves out the emoji that this phone would draw as an empty box. */
 export function getEmojiGroup(groupName: EmojiGroupName): Emoji[] {
   const supportedVersion = getSupportedEmojiVersion();
-  const rows = emojiGroups[groupName] as [string, string, string, number][];
+  const rows = emojiGroups[groupName] as EmojiRow[];
   return rows
     .filter(([, , , version]) => version <= supportedVersion)
-    .map(([text, name, keywords]) => ({ text, name, keywords }));
+    .map(([text, name, keywords, , lightSkinText, skinVersion = Infinity]) => ({
+      text,
+      name,
+      keywords,
+      lightSkinText:
+        skinVersion <= supportedVersion ? lightSkinText : undefined,
+    }));
+}
+
+/** Returns `emoji` without a skin tone, and then in each one that it takes. */
+export function getSkinToneVariants({
+  text,
+  name,
+  keywords,
+  lightSkinText,
+}: Emoji): Emoji[] {
+  const variants =
+    lightSkinText === undefined
+      ? []
+      : Object.entries(SKIN_MODIFIERS).map(([toneName, modifier]) => ({
+          text: lightSkinText.replaceAll(LIGHT_SKIN_MODIFIER, modifier),
+          name: `${name}: ${toneName} skin tone`,
+          keywords,
+        }));
+  return [{ text, name, keywords }, ...variants];
 }
 
 /** Returns a search in which every query word must start a word of the name or a keyword. */
