@@ -16,7 +16,7 @@ test('a signed-out user types a sentence and sends it', async ({ phone }) => {
 
   await phone.tapKey('Send');
   await expect(field).toHaveValue('');
-  await expect(phone.getKeyboardButton('A')).toBeVisible();
+  await expect(phone.keyboard.getByLabel('A', { exact: true })).toBeVisible();
 });
 
 test('two thumbs overlap without dropping a letter', async ({ phone }) => {
@@ -93,7 +93,7 @@ test('the keyboard language in Settings selects the layout', async ({
   await expect(phone.getKeyboardButton('Space')).toHaveText('Deutsch');
 });
 
-test('a space corrects a slip, and Backspace restores it', async ({
+test('a space corrects a typo, and Backspace restores it', async ({
   phone,
   company,
 }) => {
@@ -140,3 +140,26 @@ test('a single-line panel input scrolls sideways to its caret', async ({
 
   await expect(input.getByText('last', { exact: true })).toBeInViewport();
 });
+
+for (const buttonName of ['Paste', 'Translate']) {
+  test(`at 320 dp, the toolbar's buttons are 48 dp wide after ${buttonName}`, async ({
+    phone,
+    company,
+  }) => {
+    await phone.signIn(company.member);
+    await phone.focusField();
+    await phone.setClipboard('NW-4821');
+    await phone.messagingApp.evaluate(frame =>
+      frame.classList.add('fullscreen'),
+    );
+    await phone.page.setViewportSize({ width: 320, height: 600 });
+    await phone.getKeyboardButton(buttonName).click();
+
+    const buttons = phone.keyboard.getByRole('toolbar').getByRole('button');
+    await expect(buttons).toHaveCount(6);
+    for (const button of await buttons.all()) {
+      await expect(button).toBeInViewport({ ratio: 0.99 });
+      expect((await button.boundingBox())!.width).toBeGreaterThanOrEqual(48);
+    }
+  });
+}

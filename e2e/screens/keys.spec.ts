@@ -34,7 +34,11 @@ test('tablet', async ({ phone }) => {
   await phone.focusField();
   await phone.messagingApp.evaluate(frame => frame.classList.add('fullscreen'));
   await expect
-    .poll(async () => (await phone.getKeyboardButton('Q').boundingBox())?.width)
+    .poll(
+      async () =>
+        (await phone.keyboard.getByLabel('Q', { exact: true }).boundingBox())
+          ?.width,
+    )
     .toBeGreaterThan(90);
   await saveScreenshot(phone, 'keys-tablet');
 });
@@ -60,7 +64,7 @@ test('field variants', async ({ phone, company }) => {
 test('German keys', async ({ phone, company }) => {
   await phone.signIn(company.member);
   await chooseKeyboardLanguage(phone, 'German');
-  await expect(phone.getKeyboardButton('Ü')).toBeVisible();
+  await expect(phone.keyboard.getByLabel('Ü', { exact: true })).toBeVisible();
   await captureScreen(phone.messagingApp, 'keys-german');
 });
 
@@ -106,4 +110,10 @@ test('emoji', async ({ phone, company }) => {
   await phone.getKeyboardButton('Search emoji').click();
   await phone.typeText('hand');
   await captureScreen(phone.messagingApp, 'keys-emoji-search');
+
+  await phone.getKeyboardButton('waving hand').click({ delay: 800 });
+  await expect(
+    phone.keyboard.getByLabel('Skin tones', { exact: true }),
+  ).toBeVisible();
+  await captureScreen(phone.messagingApp, 'keys-emoji-skin-tones');
 });

@@ -3,7 +3,7 @@ import type { KeyboardController } from './input/KeyboardController';
 import type { KeyboardState } from './input/keyboardState';
 import { useContainerState } from './useContainerState';
 
-export interface PanelLayout {
+interface PanelLayout {
   height: number;
   /** True while one of the panel's inputs has focus and the keys are below it. */
   isCompact: boolean;

@@ -1,4 +1,10 @@
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { useTheme } from '../theme/ThemeContext';
@@ -15,6 +21,7 @@ import {
   TOP_BORDER_HEIGHT,
 } from './keyboardMetrics';
 import { KeyArea } from './keys/KeyArea';
+import { useButtonRollover } from './keys/useButtonRollover';
 import { PanelHost } from './panels/PanelHost';
 import { StatusLine, useStatus } from './toolbar/StatusLine';
 import { TopBar } from './toolbar/TopBar';
@@ -27,10 +34,13 @@ export function KeyboardView(): ReactNode {
   const [layoutWidth, setLayoutWidth] = useState(0);
   const state = useKeyboardState(currentState => currentState);
   const status = useStatus();
+  const keysRef = useRef<View>(null);
+  const rolloverProps = useButtonRollover(keysRef);
   const { sessionId, panel, focusedInput, isEmojiPickerOpen, emojiQuery } =
     state;
 
-  const metrics = getKeyboardMetrics(layoutWidth || window.width, window);
+  const width = layoutWidth || window.width;
+  const metrics = getKeyboardMetrics(width, window);
   const heights = getSectionHeights(metrics, state);
   const height =
     TOP_BORDER_HEIGHT +
@@ -52,6 +62,7 @@ export function KeyboardView(): ReactNode {
 
   return (
     <View
+      {...rolloverProps}
       onLayout={event => setLayoutWidth(event.nativeEvent.layout.width)}
       style={[styles.root, { backgroundColor, borderColor: colors.divider }]}
     >
@@ -59,7 +70,11 @@ export function KeyboardView(): ReactNode {
       {heights.bar > 0 && (
         <View style={[styles.section, { height: heights.bar }]}>
           <FeatureBoundary key={emojiQuery ? 'emoji' : 'bar'}>
-            {emojiQuery ? <EmojiSearch query={emojiQuery} /> : <TopBar />}
+            {emojiQuery ? (
+              <EmojiSearch query={emojiQuery} />
+            ) : (
+              <TopBar width={width} />
+            )}
           </FeatureBoundary>
         </View>
       )}
@@ -87,7 +102,11 @@ export function KeyboardView(): ReactNode {
         </View>
       )}
       {heights.keys > 0 && !isEmojiPickerOpen && (
-        <KeyArea width={metrics.keysWidth} height={heights.keys} />
+        <KeyArea
+          width={metrics.keysWidth}
+          height={heights.keys}
+          keysRef={keysRef}
+        />
       )}
     </View>
   );

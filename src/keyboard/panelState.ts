@@ -37,7 +37,7 @@ export function useBufferText(buffer: TextBuffer): string {
 export function usePasteTarget(buffer: TextBuffer, onPaste?: () => void): void {
   const keyboard = useKeyboard();
   useEffect(() => {
-    keyboard.setPasteTarget({ buffer, onPaste });
-    return () => keyboard.setPasteTarget(null);
+    keyboard.clipboard.setPasteTarget({ buffer, onPaste });
+    return () => keyboard.clipboard.setPasteTarget(null);
   }, [keyboard, buffer, onPaste]);
 }

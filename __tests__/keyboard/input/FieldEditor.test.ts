@@ -57,6 +57,17 @@ describe('undo', () => {
     expect(keyboard.fieldEditor.state.get().lastEdit).toBeNull();
   });
 
+  test('ends at a key that is typed before the field confirms the insert', async () => {
+    const { keyboard, insertText, tapKeys } = await openKeyboard(
+      sampleFields.search,
+      '/hi',
+    );
+    const insertion = insertText('Hello', '/hi');
+    tapKeys('a');
+    await insertion;
+    expect(keyboard.fieldEditor.state.get().lastEdit).toBeNull();
+  });
+
   test('ends when the other app changes the text', async () => {
     const { keyboard, insertText, inputMethod } = await openKeyboard();
     await insertText('Hello');

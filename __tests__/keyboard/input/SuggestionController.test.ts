@@ -1,5 +1,6 @@
-import { ACTION_SEND, sampleFields } from '../../../dev/fakes/sampleFields';
+import { sampleFields } from '../../../dev/fakes/sampleFields';
 import type { TypingContext } from '../../../src/keyboard/autocorrect/types';
+import { TextBuffer } from '../../../src/keyboard/input/TextBuffer';
 import { flushEvents, openKeyboard } from '../support/openKeyboard';
 
 /** Corrects `teh` to `the`, so that these tests do not depend on the dictionary. */
@@ -76,14 +77,31 @@ describe('word correction', () => {
     expect(inputMethod.text).toBe('t eh');
   });
 
-  test('Send does not change the text that the user saw', async () => {
+  test('Send applies it before the message is sent', async () => {
     const { typeText, tapKeys, inputMethod } = await openWithAutocorrect(
       sampleFields.chat,
     );
+    const sentTexts: string[] = [];
+    inputMethod.editorActions.subscribe(() => sentTexts.push(inputMethod.text));
     typeText('teh');
     tapKeys('enter');
-    expect(inputMethod.text).toBe('teh');
-    expect(inputMethod.performedActionIds).toEqual([ACTION_SEND]);
+    expect(sentTexts).toEqual(['the']);
+  });
+
+  test('a word that Backspace shortened is left alone', async () => {
+    const { typeText, tapKeys, inputMethod } = await openWithAutocorrect();
+    typeText('tehr');
+    tapKeys('backspace', ' ');
+    expect(inputMethod.text).toBe('teh ');
+  });
+
+  test('it is off on a locked device', async () => {
+    const { typeText, inputMethod } = await openWithAutocorrect({
+      ...sampleFields.search,
+      isDeviceLocked: true,
+    });
+    typeText('teh ');
+    expect(inputMethod.text).toBe('teh ');
   });
 
   test('the engine gets the touch points, after the letter is committed', async () => {
@@ -117,7 +135,63 @@ describe('word correction', () => {
   });
 });
 
+describe('in a panel input', () => {
+  async function focusInput(isMultiline: boolean) {
+    const context = await openWithAutocorrect();
+    const buffer = new TextBuffer();
+    buffer.setOptions({
+      isMultiline,
+      capitalization: 'none',
+      enterAction: 'done',
+      onSubmit: () => {},
+    });
+    context.keyboard.openPanel({ name: 'reply' });
+    context.keyboard.focusInput(buffer);
+    return { ...context, buffer };
+  }
+
+  test.each([
+    ['a message is corrected', true, 'the '],
+    ['a single line is not corrected', false, 'teh '],
+  ])('%s', async (_name, isMultiline, expected) => {
+    const { typeText, buffer } = await focusInput(isMultiline);
+    typeText('teh ');
+    expect(buffer.state.get().text).toBe(expected);
+  });
+
+  test('nothing is corrected after a tap moves the caret', async () => {
+    const { typeText, buffer } = await focusInput(true);
+    typeText('late teh');
+    buffer.setCursorIndex(4);
+    typeText(',');
+    expect(buffer.state.get().text).toBe('late, teh');
+  });
+
+  test('a slash is no shortcut trigger', async () => {
+    const { typeText, bar } = await focusInput(true);
+    typeText('/del');
+    expect(bar.get().shortcutTrigger).toBeNull();
+  });
+});
+
 describe('a selected word', () => {
+  test('has one space after it even if the user types one', async () => {
+    const { keyboard, typeText, inputMethod } = await openWithAutocorrect();
+    typeText('te');
+    keyboard.typing.selectSuggestion('ten');
+    typeText(' days');
+    expect(inputMethod.text).toBe('ten days');
+  });
+
+  test('gets no space before an existing one', async () => {
+    const { keyboard, typeText, inputMethod } = await openWithAutocorrect();
+    inputMethod.setText('t days', 1);
+    await flushEvents();
+    typeText('e');
+    keyboard.typing.selectSuggestion('ten');
+    expect(inputMethod.text).toBe('ten days');
+  });
+
   test('replaces the typed word and adds a space', async () => {
     const { keyboard, typeText, inputMethod } = await openWithAutocorrect();
     typeText('te');

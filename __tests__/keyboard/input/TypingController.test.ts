@@ -192,6 +192,15 @@ describe('symbol pages', () => {
     expect(inputMethod.text).toBe('1/2 /hi');
   });
 
+  test('stay open when the session is restored', async () => {
+    const { keyboard, tapKeys, inputMethod } = await openKeyboard();
+    keyboard.setSession('restoring', null);
+    tapKeys('symbols', '4');
+    keyboard.setSession('signedIn', 'user');
+    tapKeys('8');
+    expect(inputMethod.text).toBe('48');
+  });
+
   test('have the key that switches to the next keyboard', async () => {
     const { tapKeys, inputMethod } = await openKeyboard();
     tapKeys('symbols', 'switchKeyboard');

@@ -20,7 +20,7 @@ async function getRenderedKeyLabels(action: () => Promise<void>) {
 
 async function performAccessibilityAction(name: string, actionName: string) {
   await act(async () =>
-    fireEvent(getButton(name), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText(name), 'accessibilityAction', {
       nativeEvent: { actionName },
     }),
   );
@@ -64,6 +64,11 @@ test.each([
 ])('the Enter key is named %s after its action', async (name, field) => {
   await renderKeyboard(await createSignedInStore(), field);
   expect(getButton(name)).toBeOnTheScreen();
+});
+
+test('a letter has the role of a key, not of a button', async () => {
+  await renderKeyboard(await createSignedInStore(), sampleFields.search);
+  expect(screen.getByRole('keyboardkey', { name: 'h' })).toBeOnTheScreen();
 });
 
 test('a screen reader types letters, accents, capitals and symbols by actions', async () => {

@@ -32,16 +32,16 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(getButton(name)));
 }
 
-/** Returns a function that lifts the finger. */
-export async function holdKey(name: string | RegExp) {
+export function createKeyTouch(name: string | RegExp, identifier = 0) {
   const { left, top, width, height } = StyleSheet.flatten(
     screen.getByLabelText(name).props.style,
   );
-  const touch = {
-    identifier: 0,
-    pageX: left + width / 2,
-    pageY: top + height / 2,
-  };
+  return { identifier, pageX: left + width / 2, pageY: top + height / 2 };
+}
+
+/** Returns a function that lifts the finger. */
+export async function holdKey(name: string | RegExp) {
+  const touch = createKeyTouch(name);
   const event = { nativeEvent: { changedTouches: [touch] } };
   const keyArea = screen.getByLabelText('Keys');
   await act(async () => keyArea.props.onTouchStart(event));

@@ -6,7 +6,7 @@ import { StateContainer } from './StateContainer';
 export interface FieldContent {
   text: string;
   isSelection: boolean;
-  /** True if the field may hold more text than `maxLength` let through. */
+  /** True if the field may hold text beyond `maxLength`. */
   isTruncated: boolean;
   sessionId: number;
   maxLength: number;
@@ -108,10 +108,16 @@ export class FieldEditor {
     range: SurroundingText,
     text: string,
   ): Promise<boolean> {
-    const isReplaced = await field.replaceText(range, text);
-    if (isReplaced) {
-      const replacedText = joinText(range);
-      this.recordEdit({ field, insertedText: text, replacedText });
+    const result = field.replaceText(range, text);
+    // Recorded before the field answers, so that a key typed meanwhile discards it.
+    this.recordEdit({
+      field,
+      insertedText: text,
+      replacedText: joinText(range),
+    });
+    const isReplaced = await result;
+    if (!isReplaced) {
+      this.discardUndo();
     }
     return isReplaced;
   }

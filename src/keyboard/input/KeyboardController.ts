@@ -1,18 +1,16 @@
 import type { EditorState, InputMethodEvent } from '../../platform/inputMethod';
 import type { PlatformServices } from '../../platform/types';
+import { ButtonRollover } from './ButtonRollover';
+import { ClipboardController } from './ClipboardController';
 import { EditorField } from './EditorField';
 import {
   FieldEditor,
   readFieldContent,
   type FieldContent,
 } from './FieldEditor';
-import {
-  createInitialState,
-  type KeyboardState,
-  type PasteTarget,
-} from './keyboardState';
+import { createInitialState, type KeyboardState } from './keyboardState';
 import type { Panel } from './panel';
-import { PanelRetention } from './PanelMemory';
+import { PanelRetention } from './PanelRetention';
 import {
   getRestriction,
   isActionAllowed,
@@ -20,18 +18,12 @@ import {
 } from './restrictions';
 import { StateContainer } from './StateContainer';
 import { subscribeToEditor } from './subscribeToEditor';
-import {
-  NO_SUGGESTION_SOURCES,
-  type SuggestionSources,
-} from './SuggestionController';
+import type { SuggestionSources } from './SuggestionController';
 import type { TextBuffer } from './TextBuffer';
 import { TouchTracker } from './TouchTracker';
 import { TypingController } from './TypingController';
 
-/** UTF-16 units. A panel input draws all of its text, and no feature accepts this much. */
-const MAX_PANEL_PASTE_LENGTH = 20_000;
-
-type AutocorrectFactory = () => SuggestionSources['autocorrect'];
+type Autocorrect = SuggestionSources['autocorrect'];
 
 /** Connects the keys, the toolbar and the panels to the focused field. */
 export class KeyboardController {
@@ -39,14 +31,15 @@ export class KeyboardController {
   readonly fieldEditor = new FieldEditor();
   readonly typing: TypingController;
   readonly touches: TouchTracker;
+  readonly clipboard: ClipboardController;
+  readonly rollover = new ButtonRollover(point => this.touches.tapKey(point));
 
   private readonly retention = new PanelRetention();
   private field: EditorField | null = null;
   private sessionStatus: SessionStatus = 'restoring';
   private userId: string | null = null;
-  private createAutocorrect: AutocorrectFactory = () => null;
-  private fieldSources = NO_SUGGESTION_SOURCES;
-  private pasteTarget: PasteTarget | null = null;
+  private createAutocorrect: () => Autocorrect = () => null;
+  private autocorrect: Autocorrect = null;
 
   constructor(
     private readonly services: Pick<
@@ -60,6 +53,7 @@ export class KeyboardController {
       onSwitchKeyboard: () => services.inputMethod.switchToNextKeyboard(),
     });
     this.touches = new TouchTracker(this.typing, services.inputMethod);
+    this.clipboard = new ClipboardController(services.clipboard, this);
   }
 
   /** Follows the input method service until the returned function is called. */
@@ -82,13 +76,11 @@ export class KeyboardController {
     }
   }
 
-  /** `createAutocorrect` runs once per field that allows suggestions. */
-  setAutocorrect(createAutocorrect: AutocorrectFactory): void {
+  /** `createAutocorrect` runs once per input session, unless that is restricted. */
+  setAutocorrect(createAutocorrect: () => Autocorrect): void {
     this.createAutocorrect = createAutocorrect;
-    this.updateFieldSources();
-    if (this.getKeyTarget() === this.field) {
-      this.typing.suggestions.setSources(this.fieldSources);
-    }
+    this.startAutocorrect();
+    this.updateKeyTarget();
   }
 
   openPanel(panel: Panel): void {
@@ -132,7 +124,6 @@ export class KeyboardController {
 
   insertEmoji(emoji: string): void {
     (this.state.get().focusedInput ?? this.field)?.insertText(emoji);
-    this.typing.suggestions.reset();
     this.fieldEditor.discardUndo();
   }
 
@@ -174,40 +165,6 @@ export class KeyboardController {
     }
   }
 
-  setPasteTarget(pasteTarget: PasteTarget | null): void {
-    this.pasteTarget = pasteTarget;
-  }
-
-  /** Pastes into `buffer`, the open panel's input, or else the other app's field. */
-  async paste(buffer?: TextBuffer): Promise<boolean> {
-    const { sessionId, restriction, focusedInput } = this.state.get();
-    if (!isActionAllowed('paste', restriction)) {
-      return false;
-    }
-    const { pasteTarget } = this;
-    const input = buffer ?? focusedInput ?? pasteTarget?.buffer;
-    const text = await this.services.clipboard.readText();
-    if (sessionId !== this.state.get().sessionId) {
-      return false;
-    }
-    if (!text) {
-      this.showNotice('Nothing to paste');
-      return false;
-    }
-    if (input === undefined) {
-      return this.insertText(text, { sessionId });
-    }
-    if (text.length > MAX_PANEL_PASTE_LENGTH) {
-      this.showNotice('That text is too long to paste here');
-      return false;
-    }
-    input.insertText(text);
-    if (input === pasteTarget?.buffer) {
-      pasteTarget.onPaste?.();
-    }
-    return true;
-  }
-
   showNotice(message: string): void {
     this.state.update({ notice: { message } });
   }
@@ -226,7 +183,6 @@ export class KeyboardController {
 
   private handleExternalChange(field: EditorField): void {
     if (field === this.field) {
-      this.typing.suggestions.reset();
       this.fieldEditor.discardUndo();
       this.state.update({ fieldRevision: this.state.get().fieldRevision + 1 });
     }
@@ -239,6 +195,7 @@ export class KeyboardController {
     }
     this.retention.removeExpired();
     this.touches.cancelAllTouches();
+    this.rollover.cancelGesture();
     this.fieldEditor.discardUndo();
     this.field =
       editor &&
@@ -260,16 +217,13 @@ export class KeyboardController {
       isPrivate: field?.traits.isPrivate ?? true,
       restriction,
     });
-    this.updateFieldSources();
+    this.startAutocorrect();
     this.changeFocus({});
   }
 
-  private updateFieldSources(): void {
-    const traits = this.state.get().restriction ? null : this.field?.traits;
-    this.fieldSources = {
-      autocorrect: traits?.allowsSuggestions ? this.createAutocorrect() : null,
-      allowsShortcuts: traits?.variant === 'text',
-    };
+  private startAutocorrect(): void {
+    const isAllowed = this.state.get().restriction === null;
+    this.autocorrect = isAllowed ? this.createAutocorrect() : null;
   }
 
   /** While a panel is open, keys reach one of its inputs or nothing. */
@@ -285,10 +239,17 @@ export class KeyboardController {
       emojiQuery: null,
       ...changes,
     });
+    this.updateKeyTarget();
+  }
+
+  private updateKeyTarget(): void {
     const target = this.getKeyTarget();
-    this.typing.setTarget(
-      target,
-      target === this.field ? this.fieldSources : NO_SUGGESTION_SOURCES,
-    );
+    this.typing.setTarget(target, {
+      autocorrect: target?.traits.allowsSuggestions ? this.autocorrect : null,
+      allowsShortcuts:
+        this.state.get().restriction === null &&
+        target === this.field &&
+        target?.traits.variant === 'text',
+    });
   }
 }

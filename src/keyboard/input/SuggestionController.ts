@@ -13,21 +13,16 @@ const MAX_TOUCH_COUNT = 32;
 const LETTER = /^\p{L}/u;
 const WORD_CHARACTER = /^[\p{L}\p{N}]/u;
 const PUNCTUATION_AFTER_WORD = /^[.,!?;:]$/;
+const SEPARATOR_AFTER_WORD = /^[ .,!?;:]/;
 
 export interface SuggestionSources {
   autocorrect: Pick<AutocorrectSession, 'getSuggestions' | 'keepWord'> | null;
   allowsShortcuts: boolean;
 }
 
-export const NO_SUGGESTION_SOURCES: SuggestionSources = {
-  autocorrect: null,
-  allowsShortcuts: false,
-};
-
-interface AppliedCorrection {
+interface Correction {
   typedWord: string;
   correction: string;
-  separator: string;
 }
 
 /** Passes typed text to a target, correcting words and filling the suggestion bar on the way. */
@@ -37,10 +32,13 @@ export class SuggestionController {
     shortcutTrigger: string | null;
   }>({ words: null, shortcutTrigger: null });
 
-  private sources = NO_SUGGESTION_SOURCES;
+  private sources: SuggestionSources = {
+    autocorrect: null,
+    allowsShortcuts: false,
+  };
   private letterKeys: readonly LetterKey[] = [];
   private touches: (Point | null)[] = [];
-  private lastCorrection: AppliedCorrection | null = null;
+  private lastCorrection: (Correction & { separator: string }) | null = null;
   private hasAutomaticSpace = false;
 
   setSources(sources: SuggestionSources): void {
@@ -57,7 +55,7 @@ export class SuggestionController {
     this.touches = [];
   }
 
-  /** Empties the bar and forgets the word, which is then not corrected. */
+  /** Empties the bar, so that the next separator corrects nothing. */
   reset(): void {
     this.touches = [];
     this.lastCorrection = null;
@@ -67,6 +65,10 @@ export class SuggestionController {
 
   /** `touch` is null unless a tap on a letter key typed `text`. */
   typeText(target: TextTarget, text: string, touch: Point | null): void {
+    if (this.hasAutomaticSpace && text === ' ') {
+      this.hasAutomaticSpace = false;
+      return;
+    }
     if (this.hasAutomaticSpace && PUNCTUATION_AFTER_WORD.test(text)) {
       target.replaceBeforeCursor(' ', '');
     }
@@ -75,7 +77,10 @@ export class SuggestionController {
       const { typedWord, correction, separator } = lastCorrection;
       target.replaceBeforeCursor(correction + separator, typedWord + separator);
     }
-    this.lastCorrection = this.applyCorrection(target, text);
+    const replacement = isCorrectionSeparator(text)
+      ? this.applyCorrection(target)
+      : null;
+    this.lastCorrection = replacement && { ...replacement, separator: text };
     this.hasAutomaticSpace = false;
     target.insertText(text);
     this.touches = [...this.touches.slice(1 - MAX_TOUCH_COUNT), touch];
@@ -106,24 +111,33 @@ export class SuggestionController {
     if (word === words.typedWord) {
       this.sources.autocorrect?.keepWord(word);
     }
-    target.replaceBeforeCursor(words.typedWord, `${word} `);
+    const hasSeparator = SEPARATOR_AFTER_WORD.test(
+      target.getText()?.after ?? '',
+    );
+    target.replaceBeforeCursor(
+      words.typedWord,
+      hasSeparator ? word : `${word} `,
+    );
     this.reset();
-    this.hasAutomaticSpace = true;
+    this.hasAutomaticSpace = !hasSeparator;
   }
 
-  private applyCorrection(
-    target: TextTarget,
-    separator: string,
-  ): AppliedCorrection | null {
+  /** Applies the correction that the bar highlights, before Enter performs an action. */
+  finishWord(target: TextTarget): void {
+    this.applyCorrection(target);
+    this.reset();
+  }
+
+  private applyCorrection(target: TextTarget): Correction | null {
     const { words } = this.state.get();
-    if (!words?.correction || !isCorrectionSeparator(separator)) {
+    if (!words?.correction) {
       return null;
     }
     const { typedWord, correction } = words;
     target.replaceBeforeCursor(typedWord, correction);
     // The touches no longer line up with the text.
     this.touches = [];
-    return { typedWord, correction, separator };
+    return { typedWord, correction };
   }
 
   private updateBar(target: TextTarget, allowsCorrection: boolean): void {

@@ -9,7 +9,7 @@ import {
   type TextTarget,
 } from './TextTarget';
 
-export interface TextBufferOptions {
+interface TextBufferOptions {
   isMultiline: boolean;
   capitalization: Capitalization;
   enterAction: EnterAction;
@@ -39,7 +39,8 @@ export class TextBuffer implements TextTarget {
       enterLabel: null,
       isPassword: false,
       isPrivate: false,
-      allowsSuggestions: false,
+      // Single-line inputs hold names, codes and search terms.
+      allowsSuggestions: this.options.isMultiline,
     };
   }
 

@@ -22,6 +22,8 @@ const REPEAT_ACCELERATION = 0.92;
 /** How far a finger must leave a key's cell to select another: fast thumbs drift. */
 const KEY_HYSTERESIS_DP = 16;
 const TOP_EDGE_TOLERANCE_DP = 8;
+/** The ids of real touches are not negative. */
+const SYNTHETIC_TOUCH_ID = -1;
 export const CURSOR_SLIDE_THRESHOLD_DP = 24;
 export const CURSOR_STEP_DP = 10;
 
@@ -61,6 +63,15 @@ export class TouchTracker {
     return this.typing.state.get().geometry;
   }
 
+  hasTouch(id: number): boolean {
+    return this.touches.has(id);
+  }
+
+  tapKey(point: Point): void {
+    this.startTouch(SYNTHETIC_TOUCH_ID, point);
+    this.endTouch(SYNTHETIC_TOUCH_ID, point);
+  }
+
   startTouch(id: number, point: Point): void {
     this.cancelTouch(id);
     // Rollover: earlier keys are typed first, whenever their fingers lift.
@@ -71,6 +82,7 @@ export class TouchTracker {
     const key = findKeyAt(this.getGeometry(), point);
     // A second finger arrives here even if it lands on the bar above the keys.
     if (key === undefined || point.y < -TOP_EDGE_TOLERANCE_DP) {
+      this.publishState();
       return;
     }
     const touch: Touch = {
@@ -224,11 +236,12 @@ export class TouchTracker {
     if (isSlideStart) {
       clearTimeout(touch.timer);
       touch.phase = 'cursor';
+      // Crossing the threshold is the first step.
+      const skippedDistance = CURSOR_SLIDE_THRESHOLD_DP - CURSOR_STEP_DP;
       touch.point = {
         ...point,
-        x: touch.point.x + Math.sign(offset) * CURSOR_SLIDE_THRESHOLD_DP,
+        x: touch.point.x + Math.sign(offset) * skippedDistance,
       };
-      this.typing.moveCursor(offset < 0 ? 'left' : 'right');
     }
     while (
       touch.phase === 'cursor' &&
@@ -246,7 +259,7 @@ export class TouchTracker {
 
   private publishState(): void {
     const touches = [...this.touches.values()];
-    // Whoever watches the screen could read a password from the previews.
+    // Previews would show a password to an onlooker.
     const { isPassword } = this.typing.state.get().traits;
     const characterKey = touches.find(
       ({ phase, key }) =>

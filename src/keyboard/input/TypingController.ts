@@ -29,7 +29,7 @@ export interface TypingState {
 }
 
 /** The effects of keys that do not edit text. */
-export interface TypingCallbacks {
+interface TypingCallbacks {
   onEdit(): void;
   onOpenEmojiPicker(): void;
   onSwitchKeyboard(): void;
@@ -50,15 +50,22 @@ export class TypingController {
   private unsubscribeFromTarget?: () => void;
   private size: Size = { width: 0, height: 0 };
   private lastSpaceTime = -Infinity;
+  private isEditing = false;
 
   constructor(private readonly callbacks: TypingCallbacks) {}
 
   setTarget(target: TextTarget | null, sources: SuggestionSources): void {
+    this.suggestions.setSources(sources);
+    if (target === this.target) {
+      // The session can be restored in mid-word, which must not change the page or Shift.
+      return;
+    }
     this.unsubscribeFromTarget?.();
     this.target = target;
-    this.unsubscribeFromTarget = target?.subscribe(() => this.updateShift());
+    this.unsubscribeFromTarget = target?.subscribe(() =>
+      this.handleTextChange(),
+    );
     this.lastSpaceTime = -Infinity;
-    this.suggestions.setSources(sources);
     this.shift.reset();
     this.updateShift();
     this.updateLayout({
@@ -161,9 +168,10 @@ export class TypingController {
     if (enterAction === 'newline' && allowsSuggestions) {
       this.typeText('\n', null);
     } else {
-      // No correction before an action: a sent message cannot be reverted.
-      this.suggestions.reset();
-      this.editTarget(target => target.performEnter());
+      this.editTarget(target => {
+        this.suggestions.finishWord(target);
+        target.performEnter();
+      });
       this.setPage('letters');
     }
   }
@@ -171,9 +179,19 @@ export class TypingController {
   private editTarget(edit: (target: TextTarget) => void): void {
     if (this.target !== null) {
       this.lastSpaceTime = -Infinity;
+      this.isEditing = true;
       edit(this.target);
+      this.isEditing = false;
       this.callbacks.onEdit();
     }
+  }
+
+  private handleTextChange(): void {
+    if (!this.isEditing) {
+      // A paste, a tap in the text or the other app changed it, so the bar is stale.
+      this.suggestions.reset();
+    }
+    this.updateShift();
   }
 
   private updateShift(): void {

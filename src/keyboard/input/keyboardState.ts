@@ -21,11 +21,6 @@ export interface KeyboardState {
   notice: { message: string } | null;
 }
 
-export interface PasteTarget {
-  buffer: TextBuffer;
-  onPaste?: () => void;
-}
-
 export function createInitialState(): KeyboardState {
   return {
     sessionId: null,

@@ -4,7 +4,7 @@ import { languageLayouts } from './languages';
 
 export type KeyPage = 'letters' | 'symbols' | 'moreSymbols';
 
-export interface CharacterKey {
+interface CharacterKey {
   type: 'character';
   text: string;
   /** What a long press offers. The first is preselected. */

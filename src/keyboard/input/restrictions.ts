@@ -7,7 +7,7 @@ export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn' | 'expired';
 export type Restriction =
   'starting' | 'locked' | 'signedOut' | 'expired' | 'private';
 
-export type ToolbarAction = PanelName | 'paste' | 'settings';
+type ToolbarAction = PanelName | 'paste' | 'settings';
 
 const ALLOWED_ACTIONS: Record<Restriction, readonly ToolbarAction[]> = {
   starting: [],

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { PRESSED_OPACITY, radii } from '../../constants/layout';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme/ThemeContext';
 import type { ColorName } from '../../theme/themes';
 import type { PositionedKey } from '../input/geometry';
@@ -63,15 +64,14 @@ function getLongPressActions(
 interface Props {
   positionedKey: PositionedKey;
   typingState: TypingState;
-  onShowInputPicker: () => void;
 }
 
 /** Draws one key. The key area handles its touches; accessibility actions arrive here. */
 export const Key = memo(function Key({
   positionedKey: { id, definition, x, y, width, height },
   typingState,
-  onShowInputPicker,
 }: Props) {
+  const { inputMethod } = usePlatform();
   const { colors, outline } = useTheme();
   const { typing, touches } = useKeyboard();
   const isPressed = useContainerState(touches.state, state =>
@@ -95,7 +95,7 @@ export const Key = memo(function Key({
     } else if (actionName === CAPS_LOCK_ACTION) {
       typing.shift.lock();
     } else if (actionName === INPUT_PICKER_ACTION) {
-      onShowInputPicker();
+      inputMethod.showInputPicker();
     } else {
       typing.typeCharacter(actionName);
     }
@@ -104,7 +104,10 @@ export const Key = memo(function Key({
   return (
     <View
       accessible
-      role="button"
+      // TalkBack would say "button" after every letter. `role` has no value for a key.
+      accessibilityRole={
+        definition.type === 'character' ? 'keyboardkey' : 'button'
+      }
       aria-label={label}
       accessibilityValue={
         isShiftActive

@@ -1,61 +1,47 @@
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo, useLayoutEffect, type RefObject } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { usePlatform } from '../../platform/PlatformContext';
 import type { Point, Size } from '../input/geometry';
 import { useKeyboard } from '../KeyboardContext';
 import { useContainerState } from '../useContainerState';
 import { Key } from './Key';
 import { KeyPopups } from './KeyPopups';
+import { readTouches } from './readTouches';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
+interface Props extends Size {
+  keysRef: RefObject<View | null>;
+}
+
 /** One touch surface for all keys. `width` is that of the keys, which it centers. */
-export const KeyArea = memo(function KeyArea({ width, height }: Size) {
-  const { inputMethod } = usePlatform();
+export const KeyArea = memo(function KeyArea({
+  width,
+  height,
+  keysRef,
+}: Props) {
   const { typing, touches } = useKeyboard();
   const typingState = useContainerState(typing.state, state => state);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const keysRef = useRef<View>(null);
-  const originRef = useRef<Point>({ x: 0, y: 0 });
 
   useLayoutEffect(() => {
     typing.setSize({ width, height });
     return () => touches.cancelAllTouches();
   }, [typing, touches, width, height]);
 
-  const showInputPicker = useCallback(
-    () => inputMethod.showInputPicker(),
-    [inputMethod],
-  );
-
-  // `locationX` and `locationY` are relative to the first finger's view, and can be stale.
-  // `measure` calls back synchronously.
-  const measureOrigin = (): void => {
-    keysRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
-      originRef.current = { x: pageX, y: pageY };
-    });
-  };
-
   const forEachTouch = (
     event: GestureResponderEvent,
     handleTouch: (id: number, point: Point) => void,
-  ): void => {
-    const { x, y } = originRef.current;
-    for (const touch of event.nativeEvent.changedTouches) {
-      handleTouch(Number(touch.identifier), {
-        x: touch.pageX - x,
-        y: touch.pageY - y,
-      });
-    }
-  };
+  ): void =>
+    readTouches(event, keysRef.current).forEach(({ id, point }) =>
+      handleTouch(id, point),
+    );
 
   return (
     <View
       role="group"
       aria-label="Keys"
-      onTouchStart={event => {
-        measureOrigin();
-        forEachTouch(event, (id, point) => touches.startTouch(id, point));
-      }}
+      onTouchStart={event =>
+        forEachTouch(event, (id, point) => touches.startTouch(id, point))
+      }
       onTouchMove={event =>
         forEachTouch(event, (id, point) => touches.moveTouch(id, point))
       }
@@ -75,7 +61,6 @@ export const KeyArea = memo(function KeyArea({ width, height }: Size) {
             key={positionedKey.id}
             positionedKey={positionedKey}
             typingState={typingState}
-            onShowInputPicker={showInputPicker}
           />
         ))}
         <KeyPopups areaWidth={width} />

@@ -8,11 +8,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/layout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { isActionAllowed } from '../input/restrictions';
 import { useKeyboard, useKeyboardState } from '../KeyboardContext';
-import { useContainerState } from '../useContainerState';
 import { ToolbarButton } from './ToolbarButton';
 
 const PANEL_BUTTONS = [
@@ -22,15 +20,21 @@ const PANEL_BUTTONS = [
   { name: 'voice', label: 'Voice', icon: Mic },
 ] as const;
 
-export const Toolbar = memo(function Toolbar() {
+/** Below this width, in dp, a label or a seventh button would shrink the touch targets. */
+const MIN_FULL_WIDTH = 360;
+
+interface Props {
+  width: number;
+  canUndo: boolean;
+}
+
+export const Toolbar = memo(function Toolbar({ width, canUndo }: Props) {
   const { appLinks } = usePlatform();
   const keyboard = useKeyboard();
   const restriction = useKeyboardState(state => state.restriction);
   const openPanelName = useKeyboardState(state => state.panel?.name);
-  const canUndo = useContainerState(
-    keyboard.fieldEditor.state,
-    state => state.lastEdit !== null,
-  );
+  const hasUndo = canUndo && openPanelName === undefined;
+  const isNarrow = width < MIN_FULL_WIDTH;
 
   const openSettings = (): void => {
     appLinks
@@ -48,6 +52,7 @@ export const Toolbar = memo(function Toolbar() {
             icon={isOpen ? ChevronLeft : icon}
             label={label}
             isExpanded={isOpen}
+            isLabelVisible={isOpen && !isNarrow}
             isDisabled={!isActionAllowed(name, restriction)}
             onPress={() =>
               isOpen ? keyboard.closePanel() : keyboard.openPanel({ name })
@@ -59,15 +64,19 @@ export const Toolbar = memo(function Toolbar() {
         icon={ClipboardPaste}
         label="Paste"
         isDisabled={!isActionAllowed('paste', restriction)}
-        onPress={() => keyboard.paste()}
+        onPress={() =>
+          keyboard.rollover.waitForAction(keyboard.clipboard.paste())
+        }
       />
-      <ToolbarButton
-        icon={Settings}
-        label="Settings"
-        isDisabled={!isActionAllowed('settings', restriction)}
-        onPress={openSettings}
-      />
-      {canUndo && openPanelName === undefined && (
+      {!(hasUndo && isNarrow) && (
+        <ToolbarButton
+          icon={Settings}
+          label="Settings"
+          isDisabled={!isActionAllowed('settings', restriction)}
+          onPress={openSettings}
+        />
+      )}
+      {hasUndo && (
         <ToolbarButton
           icon={Undo2}
           label="Undo"
@@ -80,5 +89,5 @@ export const Toolbar = memo(function Toolbar() {
 });
 
 const styles = StyleSheet.create({
-  toolbar: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  toolbar: { flex: 1, flexDirection: 'row' },
 });

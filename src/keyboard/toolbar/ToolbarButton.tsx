@@ -16,8 +16,9 @@ interface Props {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  /** Whether its panel is open, which draws the label in a tinted pill. */
+  /** Whether its panel is open, which draws it as a tinted pill. */
   isExpanded?: boolean;
+  isLabelVisible?: boolean;
   isDisabled?: boolean;
 }
 
@@ -27,6 +28,7 @@ export function ToolbarButton({
   onPress,
   color,
   isExpanded,
+  isLabelVisible = false,
   isDisabled = false,
 }: Props): ReactNode {
   const { colors, outline } = useTheme();
@@ -36,25 +38,33 @@ export function ToolbarButton({
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, !isExpanded && styles.iconButton]}
+      style={[
+        styles.button,
+        isLabelVisible ? styles.labelButton : styles.iconButton,
+      ]}
     >
       {isExpanded ? (
         <View
           style={[
             styles.pill,
+            isLabelVisible && styles.labelPill,
             outline,
             { backgroundColor: colors.primaryTint },
           ]}
         >
           <Icon icon={icon} size="md" color="primary" />
-          <AppText
-            size="small"
-            weight="semibold"
-            color="primary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {label}
-          </AppText>
+          {isLabelVisible && (
+            <AppText
+              numberOfLines={1}
+              style={styles.label}
+              size="small"
+              weight="semibold"
+              color="primary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+          )}
         </View>
       ) : (
         <Icon icon={icon} size="lg" color={color} />
@@ -65,15 +75,17 @@ export function ToolbarButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  // Next to a pill on a 320 dp screen, the icons share what is left.
-  iconButton: { flex: 1, minWidth: 0 },
+  iconButton: { flex: 1 },
+  labelButton: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     height: 36,
-    paddingLeft: 10,
-    paddingRight: 14,
+    paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
+  labelPill: { paddingRight: 14 },
+  label: { flexShrink: 1 },
 });

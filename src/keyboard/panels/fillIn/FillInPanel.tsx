@@ -138,7 +138,7 @@ export function FillInPanel({ request }: Props): ReactNode {
                 variant="text"
                 icon={ClipboardPaste}
                 isCompact
-                onPress={() => keyboard.paste(buffer)}
+                onPress={() => keyboard.clipboard.paste(buffer)}
               />
             )
           }

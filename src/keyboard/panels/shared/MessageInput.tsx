@@ -54,7 +54,7 @@ export function MessageInput({
                 aria-label={`Paste into ${inputProps.label}`}
                 icon={ClipboardPaste}
                 isTinted
-                onPress={() => keyboard.paste(buffer)}
+                onPress={() => keyboard.clipboard.paste(buffer)}
               />
               {text !== '' && (
                 <Chip label="Clear" onPress={() => buffer.setText('')} />
