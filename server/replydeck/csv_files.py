@@ -1,4 +1,4 @@
-"""Reads CSV files as spreadsheets and other products save them."""
+"""Reads CSV files as spreadsheets and other products save them, and writes them for Excel."""
 
 import csv
 import io

@@ -25,25 +25,25 @@ class Actor:
     token: str
     client: FlaskClient
 
-    def push(self, *changes):
+    def push_changes(self, *changes):
         """Push `changes`, require status 200, and return the results."""
         response = self.client.post("/sync", json={"changes": changes})
         assert response.status_code == 200, response.json
         return response.json["results"]
 
-    def push_one(self, change):
-        return self.push(change)[0]
+    def push_change(self, change):
+        return self.push_changes(change)[0]
 
-    def pull(self, since=None):
+    def pull_page(self, since=None):
         response = self.client.get("/sync", query_string={"since": since} if since else {})
         assert response.status_code == 200, response.json
         return response.json
 
     def create_template(self, **fields):
-        return self.push_one(build_template_upsert(**fields))["template"]
+        return self.push_change(build_template_upsert(**fields))["template"]
 
     def create_category(self, **fields):
-        return self.push_one(build_category_upsert(**fields))["category"]
+        return self.push_change(build_category_upsert(**fields))["category"]
 
     def set_role(self, role):
         with self.client.application.app_context():
@@ -67,7 +67,7 @@ class Actor:
             db.session.commit()
 
     def list_templates(self):
-        return [template for template in self.pull()["templates"] if not template["deleted"]]
+        return [template for template in self.pull_page()["templates"] if not template["deleted"]]
 
 
 def create_signed_in_actor(app, company_id, role):

@@ -17,7 +17,7 @@ def create_personal_records(actor):
     parent = actor.create_category()
     child = actor.create_category(parentId=parent["id"])
     template = actor.create_template(categoryId=child["id"])
-    actor.push(build_favorite_set(template), build_preferences_set())
+    actor.push_changes(build_favorite_set(template), build_preferences_set())
 
 
 def count_personal_rows(app):
@@ -94,11 +94,11 @@ def test_deleted_user_cannot_be_reactivated(app, member):
 
 
 def test_role_change_reaches_a_pull_without_record_changes(member):
-    cursor = member.pull()["cursor"]
+    cursor = member.pull_page()["cursor"]
 
     member.set_role(Role.MANAGER)
 
-    assert member.pull(cursor)["account"]["role"] == "manager"
+    assert member.pull_page(cursor)["account"]["role"] == "manager"
 
 
 def test_email_is_unique_regardless_of_case(app, member):

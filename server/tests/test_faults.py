@@ -13,7 +13,7 @@ from replydeck.app import MAX_BODY_BYTES
 from tests.actors import build_template_upsert
 from tests.database_locks import BLOCKED_BACKENDS, block_writes, wait_for_blocked_writes
 from tests.loopback import HOST, wait_until
-from tests.processes import run_production_stack
+from tests.production_stack import run_production_stack
 
 RECOVERY_SECONDS = 2
 

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.database import create_temporary_database
-from tests.processes import run_production_stack
+from tests.production_stack import run_production_stack
 
 
 @pytest.fixture(scope="module")

@@ -57,6 +57,7 @@ def create_user(
 
 
 def set_role(user: User, role: Role) -> None:
+    # Reading the id after the commit would reload the row and hold a connection.
     user_id = user.id
     user.role = role
     db.session.commit()

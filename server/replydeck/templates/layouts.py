@@ -18,7 +18,7 @@ EXPORT_COLUMNS = ["title", "body", "category", "shortcut", "id"]
 @dataclass(frozen=True)
 class Layout:
     name: str
-    # It identifies the layout.
+    # A header is matched to its layout by this column.
     body_column: str
     other_fields_by_column: dict[str, str]
     has_shortcut_lists: bool = False

@@ -26,7 +26,9 @@ def templates(manager):
         build_template_upsert(scope="company", title=title, body=body)
         for title, body in LIBRARY.items()
     ]
-    return {result["template"]["title"]: result["template"] for result in manager.push(*changes)}
+    return {
+        result["template"]["title"]: result["template"] for result in manager.push_changes(*changes)
+    }
 
 
 def list_source_titles(actor, message):
@@ -134,12 +136,12 @@ def test_a_matching_category_in_an_empty_library_gives_no_source(other_company_m
 
 
 def test_a_deleted_template_is_not_used(member, manager, templates):
-    manager.push(build_change("template.delete", templates["Refund timing"]))
+    manager.push_changes(build_change("template.delete", templates["Refund timing"]))
     assert list_source_titles(member, REFUND_QUESTION) == []
 
 
 def test_an_edited_template_matches_by_its_new_text(member, manager, templates):
-    manager.push(build_template_upsert(templates["Warranty"], body="Repairs are free."))
+    manager.push_changes(build_template_upsert(templates["Warranty"], body="Repairs are free."))
     assert list_source_titles(member, "Is a repair free?") == ["Warranty"]
 
 
@@ -150,7 +152,7 @@ def test_a_template_matches_by_its_renamed_top_level_category(member, manager):
     create_in_category(manager, leaf, "Standard answer")
     assert list_source_titles(member, "loyalty points") == []
 
-    manager.push(build_category_upsert(top, name="Loyalty points"))
+    manager.push_changes(build_category_upsert(top, name="Loyalty points"))
 
     assert list_source_titles(member, "loyalty points") == ["Standard answer"]
 

@@ -1,6 +1,6 @@
 def list_library(actor):
     """Return `(title, body, category path, shortcut)` of each template that `actor` pulls."""
-    categories = {category["id"]: category for category in actor.pull()["categories"]}
+    categories = {category["id"]: category for category in actor.pull_page()["categories"]}
 
     def get_path(category_id):
         category = categories.get(category_id)

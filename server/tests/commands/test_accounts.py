@@ -82,7 +82,7 @@ def test_list_users_omits_an_erased_user(run_command, member):
 def test_set_role_applies_to_an_existing_session(run_command, member):
     run_command("accounts", "set-role", member.email, "manager")
 
-    assert member.pull()["account"]["role"] == "manager"
+    assert member.pull_page()["account"]["role"] == "manager"
 
 
 def test_deactivate_user_makes_sync_forbidden(run_command, member):

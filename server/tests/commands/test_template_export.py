@@ -27,7 +27,7 @@ def test_export_has_only_the_companys_shared_templates(
     parent = manager.create_category(scope="company", name="Shipping")
     child = manager.create_category(scope="company", name="EU", parentId=parent["id"])
     shared = manager.create_template(scope="company", categoryId=child["id"], shortcut="late")
-    manager.push(build_change("template.delete", manager.create_template(scope="company")))
+    manager.push_changes(build_change("template.delete", manager.create_template(scope="company")))
     manager.create_template(scope="personal")
     other_company_manager.create_template(scope="company")
 

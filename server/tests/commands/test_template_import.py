@@ -21,10 +21,10 @@ def test_members_receive_imported_templates(import_templates, member):
 
 def test_repeated_import_changes_nothing(import_templates, member):
     import_templates(LIBRARY)
-    cursor = member.pull()["cursor"]
+    cursor = member.pull_page()["cursor"]
 
     assert "0 created, 0 updated, 2 unchanged" in import_templates(LIBRARY)
-    assert member.pull(cursor)["cursor"] == cursor
+    assert member.pull_page(cursor)["cursor"] == cursor
 
 
 def test_rows_can_share_a_title(import_templates, member):
@@ -50,7 +50,7 @@ def test_personal_template_does_not_count_as_imported(import_templates, manager,
 
 def test_dry_run_reports_the_result_and_saves_nothing(import_templates, member):
     assert "2 created" in import_templates(LIBRARY, "--dry-run")
-    assert member.pull()["templates"] == member.pull()["categories"] == []
+    assert member.pull_page()["templates"] == member.pull_page()["categories"] == []
 
 
 @pytest.mark.parametrize(
@@ -72,7 +72,7 @@ def test_categories_match_in_any_case_and_new_ones_go_last(import_templates, man
 
     import_templates("body,category\nA,SHIPPING\nB,Billing\nC,billing\n")
 
-    categories = manager.pull()["categories"]
+    categories = manager.pull_page()["categories"]
     assert [(c["name"], c["sortIndex"]) for c in categories] == [("Shipping", 4), ("Billing", 5)]
 
 
@@ -87,7 +87,7 @@ def test_id_updates_in_place_and_keeps_absent_columns(import_templates, manager)
 
 def test_id_restores_a_deleted_template(import_templates, manager):
     template = manager.create_template(scope="company")
-    manager.push(build_change("template.delete", template))
+    manager.push_changes(build_change("template.delete", template))
 
     import_templates(f"id,body\n{template['id']},Restored.\n")
 
@@ -138,7 +138,7 @@ def test_duplicate_id_is_an_error(import_templates):
 )
 def test_invalid_row_is_named_and_nothing_is_imported(import_templates, member, row, cause):
     assert f"Line 4: {cause}" in import_templates(LIBRARY + row, exit_code=1)
-    assert member.pull()["templates"] == member.pull()["categories"] == []
+    assert member.pull_page()["templates"] == member.pull_page()["categories"] == []
 
 
 def test_each_invalid_row_is_named_by_its_first_line(import_templates):

@@ -53,7 +53,7 @@ def test_import_updates_a_role_and_keeps_the_name_of_an_empty_cell(app, import_u
 def test_import_without_roles_does_not_demote(import_users, manager):
     import_users(f"email\n{manager.email}\n")
 
-    assert manager.pull()["account"]["role"] == "manager"
+    assert manager.pull_page()["account"]["role"] == "manager"
 
 
 def test_import_does_not_reactivate(import_users, member):

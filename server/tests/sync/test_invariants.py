@@ -57,7 +57,9 @@ def test_random_batches_never_fail_or_break_a_rule(database_url, create_actor, s
     with connect(database_url) as connection:
         for _ in range(25):
             manager, ids = rng.choice(managers)
-            manager.push(*(build_random_change(rng, ids) for _ in range(rng.randrange(1, 20))))
+            manager.push_changes(
+                *(build_random_change(rng, ids) for _ in range(rng.randrange(1, 20)))
+            )
 
             for query in VIOLATION_QUERIES:
                 assert connection.execute(query).fetchall() == [], query

@@ -28,7 +28,7 @@ def create_records(actor, scope):
 
 
 def pull_records(actor):
-    page = actor.pull()
+    page = actor.pull_page()
     return page["templates"], page["categories"]
 
 
@@ -65,23 +65,23 @@ def test_manager_can_neither_change_nor_read_a_members_records(member, manager, 
 
 
 def test_invalid_change_does_not_return_another_members_record(member, manager):
-    result = manager.push_one(build_template_upsert(member.create_template(), title=""))
+    result = manager.push_change(build_template_upsert(member.create_template(), title=""))
 
     assert (result["code"], result["template"]) == ("invalid", None)
 
 
 def test_replayed_change_id_does_not_return_another_members_record(member, manager):
     change = build_template_upsert()
-    manager.push_one(change)
+    manager.push_change(change)
 
-    assert manager.push_one({**change, "id": member.create_template()["id"]})["template"] is None
+    assert manager.push_change({**change, "id": member.create_template()["id"]})["template"] is None
 
 
 def test_change_id_of_another_user_is_not_a_replay(member, manager):
     change = build_template_upsert()
-    manager.push_one(change)
+    manager.push_change(change)
 
-    member.push_one({**build_template_upsert(), "changeId": change["changeId"]})
+    member.push_change({**build_template_upsert(), "changeId": change["changeId"]})
 
     assert len(member.list_templates()) == 1
 
@@ -91,13 +91,13 @@ def test_another_members_records_cannot_be_referenced(member, manager):
 
     assert manager.create_template(categoryId=category["id"])["categoryId"] is None
     assert manager.create_category(parentId=category["id"])["parentId"] is None
-    assert manager.push_one(build_favorite_set(template))["code"] == "template_not_found"
+    assert manager.push_change(build_favorite_set(template))["code"] == "template_not_found"
 
 
 def test_another_company_cannot_change_records(manager, other_company_manager, build_write):
     template, category = create_records(manager, "company")
 
-    result = other_company_manager.push_one(build_write(template, category))
+    result = other_company_manager.push_change(build_write(template, category))
 
     record = result["template"] or result["category"]
     assert record is None or record["companyId"] == str(other_company_manager.company_id)
@@ -109,7 +109,7 @@ def test_another_company_cannot_read_or_reference_records(manager, other_company
     outsider = other_company_manager
 
     assert pull_records(outsider) == ([], [])
-    assert outsider.push_one(build_favorite_set(template))["code"] == "template_not_found"
+    assert outsider.push_change(build_favorite_set(template))["code"] == "template_not_found"
     created = outsider.create_template(scope="company", categoryId=category["id"])
     assert created["categoryId"] is None
 
@@ -129,6 +129,6 @@ def test_allowed_change_of_a_forbidden_request_applies_when_resent(member):
     personal_change = build_template_upsert()
     push_forbidden(member, personal_change, build_template_upsert(scope="company"))
 
-    member.push_one(personal_change)
+    member.push_change(personal_change)
 
     assert [template["id"] for template in member.list_templates()] == [personal_change["id"]]

@@ -18,9 +18,9 @@ def small_pages(monkeypatch):
 
 
 def pull_all_pages(actor, cursor=None):
-    pages = [actor.pull(cursor)]
+    pages = [actor.pull_page(cursor)]
     while pages[-1]["hasMore"]:
-        pages.append(actor.pull(pages[-1]["cursor"]))
+        pages.append(actor.pull_page(pages[-1]["cursor"]))
     return pages
 
 
@@ -30,43 +30,45 @@ def list_ids(pages, record_type, id_field="id"):
 
 def test_json_from_postgresql_is_what_the_response_schema_would_render(member):
     template = member.create_template(categoryId=member.create_category()["id"])
-    member.push(build_favorite_set(template), build_preferences_set())
+    member.push_changes(build_favorite_set(template), build_preferences_set())
 
-    page = member.pull()
+    page = member.pull_page()
 
     assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
 
 
 def test_cursor_returns_only_later_changes(member):
     member.create_template()
-    cursor = member.pull()["cursor"]
+    cursor = member.pull_page()["cursor"]
     later = member.create_template()
 
-    assert member.pull(cursor)["templates"] == [later]
+    assert member.pull_page(cursor)["templates"] == [later]
 
 
 def test_pull_without_changes_is_empty_and_keeps_the_cursor(member):
     member.create_template()
-    cursor = member.pull()["cursor"]
+    cursor = member.pull_page()["cursor"]
 
-    page = member.pull(cursor)
+    page = member.pull_page(cursor)
 
     assert (page["templates"], page["cursor"], page["hasMore"]) == ([], cursor, False)
 
 
 def test_change_from_a_slow_clock_is_still_pulled(member):
-    cursor = member.pull()["cursor"]
+    cursor = member.pull_page()["cursor"]
 
     template = member.create_template(updatedAt="2001-01-01T00:00:00.000Z")
 
-    assert member.pull(cursor)["templates"] == [template]
+    assert member.pull_page(cursor)["templates"] == [template]
 
 
 @pytest.mark.usefixtures("small_pages")
 def test_pages_return_each_record_of_each_type_once(member):
     templates = [build_template_upsert() for _ in range(8)]
     categories = [build_category_upsert() for _ in range(4)]
-    member.push(*templates[:4], *categories, *templates[4:], *map(build_favorite_set, templates))
+    member.push_changes(
+        *templates[:4], *categories, *templates[4:], *map(build_favorite_set, templates)
+    )
 
     pages = pull_all_pages(member)
 
@@ -84,11 +86,11 @@ def test_concurrent_writers_cannot_make_a_reader_miss_a_record(member, create_ac
     def create_templates(manager):
         return [manager.create_template(scope="company")["id"] for _ in range(10)]
 
-    pages = [member.pull()]
+    pages = [member.pull_page()]
     with ThreadPoolExecutor(len(managers)) as executor:
         futures = [executor.submit(create_templates, manager) for manager in managers]
         while not all(future.done() for future in futures):
-            pages.append(member.pull(pages[-1]["cursor"]))
+            pages.append(member.pull_page(pages[-1]["cursor"]))
     pages += pull_all_pages(member, pages[-1]["cursor"])
 
     created_ids = [template_id for future in futures for template_id in future.result()]

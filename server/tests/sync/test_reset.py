@@ -28,11 +28,11 @@ def test_reset_revokes_sign_in_tokens(reset_sync, app, client, member):
 
 
 def test_reset_rotates_the_epoch(reset_sync, member, create_actor):
-    previous_epoch = member.pull()["syncEpoch"]
+    previous_epoch = member.pull_page()["syncEpoch"]
 
     reset_sync()
 
-    assert create_actor().pull()["syncEpoch"] != previous_epoch
+    assert create_actor().pull_page()["syncEpoch"] != previous_epoch
 
 
 def test_reset_notifies_open_apps(reset_sync, app, member):

@@ -12,7 +12,7 @@ from tests.actors import (
 def test_pushed_template_is_pulled_with_identical_fields(member):
     body = ' Hello "x" \\ \n\n- تأخير 😀\u2028\x01'
 
-    result = member.push_one(build_template_upsert(body=body, shortcut="late", source="ai"))
+    result = member.push_change(build_template_upsert(body=body, shortcut="late", source="ai"))
 
     assert result["outcome"] == "applied"
     assert result["template"]["body"] == body
@@ -21,13 +21,13 @@ def test_pushed_template_is_pulled_with_identical_fields(member):
 
 
 def test_first_sync_with_an_empty_server_keeps_all_ten_templates(member):
-    member.push(*(build_template_upsert(title=f"Template {index}") for index in range(10)))
+    member.push_changes(*(build_template_upsert(title=f"Template {index}") for index in range(10)))
 
     assert len(member.list_templates()) == 10
 
 
 def test_edit_of_a_record_that_a_restore_removed_creates_it_again(member):
-    member.push_one(build_template_upsert(baseUpdatedAt=format_time(minutes_ago=5)))
+    member.push_change(build_template_upsert(baseUpdatedAt=format_time(minutes_ago=5)))
 
     assert len(member.list_templates()) == 1
 
@@ -35,16 +35,16 @@ def test_edit_of_a_record_that_a_restore_removed_creates_it_again(member):
 def test_tombstone_keeps_no_text(member):
     template = member.create_template(shortcut="late")
 
-    member.push_one(build_change("template.delete", template))
+    member.push_change(build_change("template.delete", template))
 
-    [tombstone] = member.pull()["templates"]
+    [tombstone] = member.pull_page()["templates"]
     assert tombstone["deleted"]
     assert (tombstone["title"], tombstone["body"], tombstone["shortcut"]) == ("", "", None)
 
 
 def test_template_for_a_deleted_category_becomes_uncategorized(member):
     category = member.create_category()
-    member.push_one(build_change("category.delete", category))
+    member.push_change(build_change("category.delete", category))
 
     assert member.create_template(categoryId=category["id"])["categoryId"] is None
 
@@ -52,7 +52,7 @@ def test_template_for_a_deleted_category_becomes_uncategorized(member):
 def test_category_of_the_other_scope_is_rejected(manager):
     category = manager.create_category(scope="company")
 
-    result = manager.push_one(build_template_upsert(scope="personal", categoryId=category["id"]))
+    result = manager.push_change(build_template_upsert(scope="personal", categoryId=category["id"]))
 
     assert (result["code"], result["template"]) == ("scope_mismatch", None)
 
@@ -60,7 +60,7 @@ def test_category_of_the_other_scope_is_rejected(manager):
 def test_scope_cannot_change(manager):
     template = manager.create_template(scope="company")
 
-    result = manager.push_one(build_template_upsert(template, scope="personal"))
+    result = manager.push_change(build_template_upsert(template, scope="personal"))
 
     assert (result["code"], result["template"]) == ("scope_mismatch", template)
 
@@ -70,66 +70,66 @@ class TestTemplateLimit:
     def test_new_template_is_rejected(self, member, manager):
         manager.create_template()
 
-        assert member.push_one(build_template_upsert())["code"] == "limit_reached"
+        assert member.push_change(build_template_upsert())["code"] == "limit_reached"
 
     def test_edit_still_applies(self, member):
         edit = build_template_upsert(member.create_template(), body="Edited")
 
-        assert member.push_one(edit)["outcome"] == "applied"
+        assert member.push_change(edit)["outcome"] == "applied"
 
     def test_delete_frees_a_slot(self, member):
-        member.push_one(build_change("template.delete", member.create_template()))
+        member.push_change(build_change("template.delete", member.create_template()))
 
-        assert member.push_one(build_template_upsert())["outcome"] == "applied"
+        assert member.push_change(build_template_upsert())["outcome"] == "applied"
 
 
 def test_favorite_of_a_company_template_is_private(member, manager):
     template = manager.create_template(scope="company")
 
-    favorite = member.push_one(build_favorite_set(template))["favorite"]
+    favorite = member.push_change(build_favorite_set(template))["favorite"]
 
-    assert member.pull()["favorites"] == [favorite]
-    assert manager.pull()["favorites"] == []
+    assert member.pull_page()["favorites"] == [favorite]
+    assert manager.pull_page()["favorites"] == []
 
 
 def test_deleting_a_template_deletes_every_users_favorite(member, manager):
     template = manager.create_template(scope="company")
-    member.push_one(build_favorite_set(template))
-    cursor = member.pull()["cursor"]
+    member.push_change(build_favorite_set(template))
+    cursor = member.pull_page()["cursor"]
 
-    manager.push_one(build_change("template.delete", template))
+    manager.push_change(build_change("template.delete", template))
 
-    assert [favorite["deleted"] for favorite in member.pull(cursor)["favorites"]] == [True]
+    assert [favorite["deleted"] for favorite in member.pull_page(cursor)["favorites"]] == [True]
 
 
 def test_favorite_of_a_deleted_template_is_rejected(member):
     template = member.create_template()
-    member.push_one(build_change("template.delete", template))
+    member.push_change(build_change("template.delete", template))
 
-    assert member.push_one(build_favorite_set(template))["code"] == "template_not_found"
+    assert member.push_change(build_favorite_set(template))["code"] == "template_not_found"
 
 
 def test_later_favorite_change_wins(member):
     template = member.create_template()
-    member.push_one(build_favorite_set(template))
+    member.push_change(build_favorite_set(template))
 
     stale_removal = build_favorite_set(template, deleted=True, updatedAt=format_time(minutes_ago=5))
-    result = member.push_one(stale_removal)
+    result = member.push_change(stale_removal)
 
     assert (result["outcome"], result["favorite"]["deleted"]) == ("conflict_lost", False)
 
 
 def test_preferences_reach_only_their_user(member, manager):
-    preferences = member.push_one(build_preferences_set(tone="concise"))["preferences"]
+    preferences = member.push_change(build_preferences_set(tone="concise"))["preferences"]
 
     assert preferences["tone"] == "concise"
-    assert member.pull()["preferences"] == preferences
-    assert manager.pull()["preferences"] is None
+    assert member.pull_page()["preferences"] == preferences
+    assert manager.pull_page()["preferences"] is None
 
 
 def test_later_preferences_win(member):
-    member.push_one(build_preferences_set(tone="concise"))
+    member.push_change(build_preferences_set(tone="concise"))
 
-    result = member.push_one(build_preferences_set(updatedAt=format_time(minutes_ago=5)))
+    result = member.push_change(build_preferences_set(updatedAt=format_time(minutes_ago=5)))
 
     assert (result["outcome"], result["preferences"]["tone"]) == ("conflict_lost", "concise")

@@ -56,7 +56,7 @@ def test_conflicted_copy_title(case):
     ids=ascii,
 )
 def test_invalid_change_does_not_block_the_others(member, fields):
-    results = member.push({**build_category_upsert(), **fields}, build_template_upsert())
+    results = member.push_changes({**build_category_upsert(), **fields}, build_template_upsert())
 
     assert [(result["outcome"], result["code"]) for result in results] == [
         ("rejected", "invalid"),
@@ -67,7 +67,7 @@ def test_invalid_change_does_not_block_the_others(member, fields):
 def test_invalid_edit_returns_the_current_record(member):
     template = member.create_template()
 
-    assert member.push_one(build_template_upsert(template, title=""))["template"] == template
+    assert member.push_change(build_template_upsert(template, title=""))["template"] == template
 
 
 @pytest.mark.parametrize("change", [{}, {"changeId": "x"}, None, "text"])
@@ -84,4 +84,4 @@ def test_501_changes_get_400(member):
 def test_500_changes_with_the_largest_encoding_fit_in_one_request(member):
     changes = [build_template_upsert(body="\x01" * 4000) for _ in range(500)]
 
-    assert {result["outcome"] for result in member.push(*changes)} == {"applied"}
+    assert {result["outcome"] for result in member.push_changes(*changes)} == {"applied"}

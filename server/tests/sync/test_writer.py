@@ -10,7 +10,7 @@ def count_push_statements(app, actor, changes):
     statements = []
     with app.app_context():
         event.listen(db.engine, "before_cursor_execute", lambda *call: statements.append(call))
-    actor.push(*changes)
+    actor.push_changes(*changes)
     return len(statements)
 
 
