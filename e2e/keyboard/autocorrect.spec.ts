@@ -17,6 +17,17 @@ test('a tap on a completion finishes the word', async ({ phone }) => {
   await expect(field).toHaveValue('We appreciate ');
 });
 
+test("a word in a panel's message is corrected", async ({ phone }) => {
+  await phone.getKeyboardButton('Reply').click();
+  const input = phone.keyboard.getByRole('searchbox').first();
+  await input.click();
+  await phone.typeText('my ordet');
+  await expect(phone.getKeyboardButton('Use order')).toBeVisible();
+
+  await phone.tapKey('Space');
+  await expect(input).toContainText('My order');
+});
+
 test('a word of a template is not corrected', async ({
   phone,
   company,

@@ -120,8 +120,8 @@ test('a long panel input scrolls to its caret, and a tap moves the caret', async
   );
   const input = phone.keyboard.getByRole('searchbox').first();
   await input.getByText('Dear', { exact: true }).click();
-  await phone.typeText('est');
-  await expect(input).toContainText('Dearest team');
+  await phone.typeText('est,');
+  await expect(input).toContainText('Dearest, team');
 
   await pasteText(phone, ` ${'long '.repeat(200)}middle of`);
   await expect(input.getByText('middle', { exact: true })).toBeInViewport();

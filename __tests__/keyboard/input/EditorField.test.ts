@@ -32,6 +32,17 @@ test('a snapshot from before the last edit does not roll the mirror back', async
   expect(field.getText()?.before).toBe('ab');
 });
 
+test("a snapshot from before Enter's action is stale too", async () => {
+  const { field } = await createField('');
+  field.performEnter();
+  field.insertText('a');
+  field.applySnapshot({
+    text: { before: '', selected: '', after: '' },
+    editCount: 1,
+  });
+  expect(field.getText()?.before).toBe('a');
+});
+
 test('its own edits of a long text are not reported as external changes', async () => {
   const { field, onExternalChange } = await createField('word '.repeat(200));
   field.deleteBackward();

@@ -68,6 +68,14 @@ describe('undo', () => {
     expect(keyboard.fieldEditor.state.get().lastEdit).toBeNull();
   });
 
+  test('ends when another field gets focus', async () => {
+    const { keyboard, insertText, inputMethod } = await openKeyboard();
+    await insertText('Hello');
+    inputMethod.focusField(sampleFields.terminal);
+    await flushEvents();
+    expect(keyboard.fieldEditor.state.get().lastEdit).toBeNull();
+  });
+
   test('ends when the other app changes the text', async () => {
     const { keyboard, insertText, inputMethod } = await openKeyboard();
     await insertText('Hello');
@@ -113,6 +121,12 @@ describe('replace', () => {
     inputMethod.setText('Hi. Good day');
     expect(await keyboard.replaceField(content, 'Bonjour')).toBe(false);
     expect(inputMethod.text).toBe('Hi. Good day');
+  });
+
+  test('is refused in another field that holds the same text', async () => {
+    const { keyboard, focusField, content } = await readField('Good day');
+    await focusField(sampleFields.chat, 'Good day');
+    expect(await keyboard.replaceField(content, 'Bonjour')).toBe(false);
   });
 
   test('is refused if the field was read only in part', async () => {

@@ -1,3 +1,4 @@
+import { createHeadlessKeyboard } from '../../../benchmarks/support/createHeadlessKeyboard';
 import { FakeClipboard } from '../../../dev/fakes/FakeClipboard';
 import { FakeInputMethod } from '../../../dev/fakes/FakeInputMethod';
 import { sampleFields } from '../../../dev/fakes/sampleFields';
@@ -34,6 +35,24 @@ test('a field that had focus before the bundle loaded is private until it is kno
   expect(keyboard.state.get().isPrivate).toBe(false);
   keyboard.typing.typeCharacter('m');
   expect(inputMethod.text).toBe('Him');
+});
+
+test('a late snapshot of the previous field is ignored', async () => {
+  const inputMethod = new FakeInputMethod();
+  const subscribe = jest.spyOn(inputMethod, 'subscribe');
+  const { keyboard, focusField } = createHeadlessKeyboard(inputMethod);
+  await focusField(sampleFields.password);
+  const { sessionId } = inputMethod.editor!;
+  await focusField(sampleFields.chat);
+  const [listener] = subscribe.mock.calls[0];
+  const text = { before: 'secret', selected: '', after: '' };
+  listener({
+    type: 'textChanged',
+    sessionId,
+    snapshot: { text, editCount: 0 },
+  });
+  keyboard.typing.typeCharacter('h');
+  expect(inputMethod.text).toBe('H');
 });
 
 describe.each(PRIVATE_FIELD_NAMES)('in a %s field', name => {

@@ -95,6 +95,18 @@ describe('word correction', () => {
     expect(inputMethod.text).toBe('teh ');
   });
 
+  test.each([
+    ["a person's name", 0x61],
+    ['a postal address', 0x71],
+  ])('it is off in a field for %s', async (_name, inputType) => {
+    const { typeText, inputMethod } = await openWithAutocorrect({
+      inputType,
+      imeOptions: 0,
+    });
+    typeText('teh ');
+    expect(inputMethod.text).toBe('teh ');
+  });
+
   test('it is off on a locked device', async () => {
     const { typeText, inputMethod } = await openWithAutocorrect({
       ...sampleFields.search,
