@@ -100,3 +100,9 @@ body {
 .skeleton div:empty {
   background: var(--bar-color);
 }
+
+/* As on the phone, a covered screen keeps its layout, and so its scroll position. */
+.screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
