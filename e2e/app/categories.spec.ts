@@ -9,6 +9,7 @@ import {
 } from './appActions';
 
 const ROW_HEIGHT = 49;
+const SHEET_BOTTOM_PADDING = 16;
 
 function listCategoryNames({ app }: Phone) {
   return app
@@ -76,4 +77,27 @@ test('a tap on the backdrop closes the sheet', async ({ phone }) => {
   await getButton(phone, 'Close').click({ position: { x: 100, y: 20 } });
 
   await expect(phone.app.getByRole('dialog')).toBeHidden();
+});
+
+test('the sheet stays at the bottom while the system keyboard resizes the app', async ({
+  phone,
+}) => {
+  await getButton(phone, 'Add category').click();
+  await expect(getTextbox(phone, 'Category name')).toBeFocused();
+  const addButton = getButton(phone, 'Add');
+
+  for (const keyboardHeight of [0, 500, 300, 520, 0]) {
+    await phone.app.evaluate((frame, height) => {
+      frame.style.height = `${800 - height}px`;
+    }, keyboardHeight);
+    const frame = (await phone.app.boundingBox())!;
+    const expectedBottom = frame.y + frame.height - SHEET_BOTTOM_PADDING;
+
+    await expect
+      .poll(async () => {
+        const { y, height } = (await addButton.boundingBox())!;
+        return y + height;
+      })
+      .toBeCloseTo(expectedBottom, 0);
+  }
 });

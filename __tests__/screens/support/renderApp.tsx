@@ -1,13 +1,15 @@
 import '@shopify/flash-list/jestSetup';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Animated } from 'react-native';
 import { App } from '../../../App';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { createSignedInStore } from '../../support/signedInStore';
 
 // A running animation would update the toast outside of act().
-jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+jest
+  .spyOn(Animated, 'timing')
+  .mockReturnValue({ start() {}, stop() {}, reset() {} });
 
 type Options = Parameters<typeof createSignedInStore>[0] & {
   hasSeenOnboarding?: boolean;

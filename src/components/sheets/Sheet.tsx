@@ -1,9 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   BackHandler,
@@ -13,15 +8,16 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/layout';
-import { useTheme } from '../../theme/ThemeContext';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/layout';
 import { contentColumn } from '../layout/contentColumn';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { Backdrop, Background, Handle, HANDLE_HEIGHT } from './sheetParts';
 
-const HANDLE_HEIGHT = 20;
+/** Above 0: after a resize, the library does not move a sheet to position 0. */
+const TOP_GAP = spacing.sm;
 const ANIMATION = { duration: 220 };
 
 interface Props {
@@ -56,8 +52,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [containerHeight, setContainerHeight] = useState<number>();
   const maxHeight =
-    containerHeight &&
-    containerHeight - insets.top - HANDLE_HEIGHT - spacing.sm;
+    containerHeight && containerHeight - insets.top - TOP_GAP - HANDLE_HEIGHT;
 
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -80,124 +75,82 @@ export function Sheet({
       style={StyleSheet.absoluteFill}
       onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
     >
-      <BottomSheet
-        ref={sheetRef}
-        onChange={index => index === 0 && onOpen?.()}
-        onClose={onClose}
-        animationConfigs={ANIMATION}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        android_keyboardInputMode="adjustResize"
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-      >
-        <BottomSheetView>
-          <View
-            style={[
-              contentColumn,
-              isFullHeight ? { height: maxHeight } : { maxHeight },
-              {
-                paddingRight: insets.right,
-                paddingBottom: insets.bottom + spacing.sm,
-                paddingLeft: insets.left,
-              },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText
-                role="heading"
-                size="heading"
-                weight="semibold"
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              {closeLabel !== undefined && (
-                <Button
-                  label={closeLabel}
-                  variant="text"
-                  onPress={() => sheetRef.current?.forceClose()}
-                />
-              )}
-            </View>
-            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-            {closeLabel !== undefined && <Divider />}
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-              {children}
-            </ScrollView>
-            {footer ? (
-              // It scrolls when it alone is too tall, as above the keyboard in landscape.
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={[
-                  styles.footer,
-                  { maxHeight: maxHeight && maxHeight - MIN_TOUCH_TARGET },
-                ]}
-                contentContainerStyle={styles.footerContent}
-              >
-                {footer}
+      {/* Resizes in the same commit as the content, so that the library sees one change. */}
+      <View style={{ height: containerHeight ?? '100%' }}>
+        <BottomSheet
+          ref={sheetRef}
+          onChange={index => index === 0 && onOpen?.()}
+          onClose={onClose}
+          topInset={insets.top}
+          animationConfigs={ANIMATION}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          android_keyboardInputMode="adjustResize"
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          <BottomSheetView>
+            <View
+              style={[
+                contentColumn,
+                isFullHeight ? { height: maxHeight } : { maxHeight },
+                {
+                  paddingRight: insets.right,
+                  paddingBottom: insets.bottom + spacing.sm,
+                  paddingLeft: insets.left,
+                },
+              ]}
+            >
+              <View style={styles.header}>
+                <AppText
+                  role="heading"
+                  size="heading"
+                  weight="semibold"
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                {closeLabel !== undefined && (
+                  <Button
+                    label={closeLabel}
+                    variant="text"
+                    onPress={() => sheetRef.current?.forceClose()}
+                  />
+                )}
+              </View>
+              {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+              {closeLabel !== undefined && <Divider />}
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                {children}
               </ScrollView>
-            ) : null}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
-    </View>
-  );
-}
-
-function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel="Close"
-      accessibilityHint="Closes the sheet"
-      style={[style, { backgroundColor: colors.backdrop }]}
-    />
-  );
-}
-
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  const { colors, outline } = useTheme();
-  return (
-    <View
-      style={[
-        style,
-        styles.background,
-        outline,
-        { backgroundColor: colors.cardBackground },
-      ]}
-    />
-  );
-}
-
-function Handle(): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.handle}>
-      <View
-        style={[styles.grip, { backgroundColor: colors.foregroundMuted }]}
-      />
+              {footer ? (
+                // It scrolls when it alone is too tall, as above the keyboard in landscape.
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  style={[
+                    styles.footer,
+                    { maxHeight: maxHeight && maxHeight - MIN_TOUCH_TARGET },
+                  ]}
+                  contentContainerStyle={styles.footerContent}
+                >
+                  {footer}
+                </ScrollView>
+              ) : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
-  handle: {
-    height: HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  grip: { width: 36, height: 4, borderRadius: radii.pill },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
