@@ -43,7 +43,7 @@ def build_error(code=None, message="The request failed."):
 
 
 class ProviderServer(ThreadingHTTPServer):
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__((HOST, 0), ProviderHandler)
         self.responses = deque()
         self.requests = []
@@ -53,7 +53,7 @@ class ProviderServer(ThreadingHTTPServer):
     def base_url(self):
         return f"http://{HOST}:{self.server_port}/v1"
 
-    def enqueue_response(self, body=None, **options):
+    def enqueue_response(self, body: object = None, **options: object) -> None:
         self.responses.append(ScriptedResponse(body, **options))
 
 
