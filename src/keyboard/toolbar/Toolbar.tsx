@@ -8,6 +8,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { isActionAllowed } from '../input/restrictions';
 import { useKeyboard, useKeyboardState } from '../KeyboardContext';
@@ -89,5 +90,5 @@ export const Toolbar = memo(function Toolbar({ width, canUndo }: Props) {
 });
 
 const styles = StyleSheet.create({
-  toolbar: { flex: 1, flexDirection: 'row' },
+  toolbar: { flex: 1, flexDirection: 'row', paddingLeft: spacing.xs },
 });
