@@ -1,11 +1,10 @@
 /**
  * Writes src/assets/dictionaries/ from the language definitions in
- * scripts/dictionary/languages/. With --check, only reports stale files.
+ * scripts/dictionary/languages/.
  */
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 import { buildDictionary } from './dictionary/buildDictionary';
 import { readLanguages } from './dictionary/readLanguages';
+import { writeGeneratedFile } from './writeGeneratedFile';
 
 const OUTPUT_DIRECTORY = 'src/assets/dictionaries';
 const MAX_DICTIONARY_BYTES = 950_000;
@@ -42,14 +41,6 @@ function renderFiles(): Map<string, string> {
   return files.set('imports.generated.ts', renderImports(codes));
 }
 
-const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
-
 for (const [name, content] of renderFiles()) {
-  const path = `${OUTPUT_DIRECTORY}/${name}`;
-  if (!values.check) {
-    writeFileSync(path, content);
-  } else if (!existsSync(path) || readFileSync(path, 'utf8') !== content) {
-    console.error(`${path} is stale. Run npm run generate:dictionary.`);
-    process.exitCode = 1;
-  }
+  writeGeneratedFile(`${OUTPUT_DIRECTORY}/${name}`, content);
 }

@@ -1,7 +1,7 @@
 /** Writes the part of emojibase-data that the emoji picker needs. */
-import { writeFileSync } from 'node:fs';
 import emojis from 'emojibase-data/en/data.json';
 import messages from 'emojibase-data/en/messages.json';
+import { writeGeneratedFile } from './writeGeneratedFile';
 
 const OUTPUT_PATH = 'src/assets/emoji.generated.json';
 /** The newest version in emojiCatalog.ts. */
@@ -31,4 +31,7 @@ function formatGroup({ key, order }: { key: string; order: number }): string {
 }
 
 const groups = messages.groups.filter(({ key }) => key !== 'component');
-writeFileSync(OUTPUT_PATH, `{\n${groups.map(formatGroup).join(',\n')}\n}\n`);
+writeGeneratedFile(
+  OUTPUT_PATH,
+  `{\n${groups.map(formatGroup).join(',\n')}\n}\n`,
+);
