@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
-import type { WordList } from '../services/cache/Vocabulary';
+import type { WordList } from '../services/cache/WordList';
 import { selectSyncAttemptCount } from '../store/sync/syncSlice';
 import { useCacheQuery, type CacheRead } from './useCacheQuery';
 
@@ -7,7 +7,7 @@ const read: CacheRead<WordList> = ({ vocabulary }) => vocabulary.loadWords();
 
 /** Tells whether a word occurs in the cached templates. The object keeps its identity. */
 export function useTemplateWords(isEnabled: boolean): Pick<WordList, 'has'> {
-  // Reading the words scans the index, so it follows each sync, not each pulled page.
+  // A pulled page can cause a scan of the index, so this follows whole syncs.
   // Every edit starts a sync.
   const { data } = useCacheQuery(
     'words',

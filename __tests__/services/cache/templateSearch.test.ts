@@ -11,7 +11,7 @@ import {
 import { deleteTemplate } from '../../../src/store/library/templateThunks';
 import { createOfflineDevice, type TestDevice } from '../../support/TestDevice';
 
-function search(
+function searchDevice(
   device: TestDevice,
   query: string,
   filter: SearchFilter = 'all',
@@ -22,8 +22,10 @@ function search(
   );
 }
 
-async function searchTitles(...parameters: Parameters<typeof search>) {
-  return (await search(...parameters)).map(({ template }) => template.title);
+async function searchTitles(...parameters: Parameters<typeof searchDevice>) {
+  return (await searchDevice(...parameters)).map(
+    ({ template }) => template.title,
+  );
 }
 
 async function matchTitles(device: TestDevice, trigger: string) {
@@ -98,7 +100,7 @@ describe('search', () => {
       templates: [{ title: 'Refund', categoryId: 'returns' }],
     });
 
-    expect(await search(device, 'refund')).toMatchObject([
+    expect(await searchDevice(device, 'refund')).toMatchObject([
       { categoryPath: ['Orders', 'Returns'] },
     ]);
   });
@@ -111,7 +113,7 @@ describe('search', () => {
     });
 
     expect(
-      await search(device, 'body', 'all', { offset: 0, limit: 1100 }),
+      await searchDevice(device, 'body', 'all', { offset: 0, limit: 1100 }),
     ).toHaveLength(1100);
   });
 
@@ -123,7 +125,7 @@ describe('search', () => {
         { title: 'C', body: 'Free' },
       ],
     });
-    await search(device, 'paid');
+    await searchDevice(device, 'paid');
 
     await device.editTemplate(await device.getTemplate('A'), { body: 'Free' });
     await device.dispatch(deleteTemplate(await device.getTemplate('B')));
@@ -138,7 +140,7 @@ describe('search', () => {
     const device = await createOfflineDevice({
       templates: [{ title: 'Prepaid' }],
     });
-    await search(device, 'paid');
+    await searchDevice(device, 'paid');
 
     await device.restart();
 
@@ -169,8 +171,11 @@ describe('search', () => {
           ),
       );
       const results = [
-        ...(await search(device, query, 'all', { offset: 0, limit: 7 })),
-        ...(await search(device, query, 'all', { offset: 7, limit: 300 })),
+        ...(await searchDevice(device, query, 'all', { offset: 0, limit: 7 })),
+        ...(await searchDevice(device, query, 'all', {
+          offset: 7,
+          limit: 300,
+        })),
       ];
       expect(results.map(({ template }) => template.id).sort()).toEqual(
         expected.map(({ id }) => id).sort(),

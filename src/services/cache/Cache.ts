@@ -4,7 +4,7 @@ import { migrateDatabase } from './migrations';
 /** Collects the statements that `Cache.write` commits together. */
 export interface Transaction {
   statements: SqlStatement[];
-  hasChangedTemplates: boolean;
+  hasWrittenTemplates: boolean;
   /** Runs once the statements are committed, before the next write starts. */
   afterCommit?: () => Promise<void>;
 }
@@ -14,7 +14,7 @@ const CORRUPTION_MESSAGE = /malformed|not a database/i;
 
 /** The device's SQLite database: migrated on first use, with one writer at a time. */
 export class Cache {
-  /** Changes whenever the stored templates do. */
+  /** Changes when a template is written and when the file is deleted. */
   templateVersion = 0;
   /** Called after a corrupt file was replaced by an empty one. */
   onCorruption: (() => void) | null = null;
@@ -42,7 +42,7 @@ export class Cache {
     return this.runExclusive(async () => {
       const transaction: Transaction = {
         statements: [],
-        hasChangedTemplates: false,
+        hasWrittenTemplates: false,
       };
       const value = await build(transaction);
       if (transaction.statements.length > 0) {
@@ -50,7 +50,7 @@ export class Cache {
           this.database.executeBatch(transaction.statements),
         );
       }
-      if (transaction.hasChangedTemplates) {
+      if (transaction.hasWrittenTemplates) {
         this.templateVersion += 1;
       }
       await transaction.afterCommit?.();

@@ -1,88 +1,88 @@
-import type { Cache, Transaction } from './Cache';
-import { splitTokens, toIndexText } from './indexText';
+import type { Cache } from './Cache';
+import { splitTokens } from './indexText';
 import { buildInserts } from './sql';
+import { WordList } from './WordList';
 
 /** Keeps a result row under the 2 MB that an Android cursor can hold. */
 const WORDS_PER_CHUNK = 20_000;
 
-/** The distinct tokens of the cached templates at one moment. */
-export class WordList {
-  /** One string, with a space on both sides of each word, is scanned natively. */
-  private readonly text: string;
-
-  constructor(chunks: string[]) {
-    this.text = ` ${chunks.join(' ')} `;
-  }
-
-  /** Ignores case and accents. */
-  has(word: string): boolean {
-    const tokens = splitTokens(toIndexText(word));
-    return (
-      tokens.length > 0 &&
-      tokens.every(token => this.text.includes(` ${token} `))
-    );
-  }
-
-  /** Returns up to `limit` words that contain `token` but do not start with it. */
-  findInfixWords(token: string, limit: number): string[] {
-    const words: string[] = [];
-    let index = this.text.indexOf(token);
-    while (index !== -1 && words.length < limit) {
-      const start = this.text.lastIndexOf(' ', index) + 1;
-      const end = this.text.indexOf(' ', index);
-      if (start < index) {
-        words.push(this.text.slice(start, end));
-      }
-      index = this.text.indexOf(token, end);
-    }
-    return words;
-  }
-}
-
-/** Every transaction that changes a template calls this. */
-export function invalidateWords(transaction: Transaction): void {
-  transaction.statements.push(['DELETE FROM word_chunk', []]);
-  transaction.hasChangedTemplates = true;
-}
+/** The index is scanned again once the rows added since the last scan exceed this fraction. */
+const MAX_UNSCANNED_FRACTION = 0.01;
 
 /**
- * Listing the words scans the whole full-text index, so the list is kept, in
- * memory and for the next start, until a template changes.
+ * The words of the cached templates. Listing them scans the whole full-text index,
+ * so the result is stored, and the words of later rows are added to it. The words
+ * of a deleted row stay until the next scan, which only widens a search's candidates.
  */
 export class Vocabulary {
   private readonly cache: Cache;
-  private loaded: { version: number; words: WordList } | null = null;
+  private loaded: { version: number; words: Promise<WordList> } | null = null;
 
   constructor(cache: Cache) {
     this.cache = cache;
   }
 
-  async loadWords(): Promise<WordList> {
+  loadWords(): Promise<WordList> {
     const version = this.cache.templateVersion;
-    if (this.loaded?.version === version) {
-      return this.loaded.words;
+    if (this.loaded?.version !== version) {
+      const words = this.loadChunks(version).then(
+        chunks => new WordList(chunks),
+        error => {
+          this.loaded = null;
+          throw error;
+        },
+      );
+      this.loaded = { version, words };
     }
-    const rows = await this.cache.query<{ words: string }>(
-      'SELECT words FROM word_chunk',
-    );
-    let chunks = rows.map(row => row.words);
-    if (chunks.length === 0) {
-      chunks = await this.scanIndex('');
-      // Without the copy, the next start only scans again.
-      this.storeChunks(chunks, version).catch(() => undefined);
-    }
-    this.loaded = { version, words: new WordList(chunks) };
     return this.loaded.words;
   }
 
-  private storeChunks(chunks: string[], version: number): Promise<void> {
+  private async loadChunks(version: number): Promise<string[]> {
+    const [[newest], stored] = await Promise.all([
+      this.cache.query<{ docid: number | null }>(
+        'SELECT MAX(docid) AS docid FROM template',
+      ),
+      this.cache.query<{ words: string; lastDocid: number }>(
+        'SELECT words, last_docid AS lastDocid FROM word_chunk',
+      ),
+    ]);
+    const lastDocid = newest?.docid ?? 0;
+    const scannedDocid = stored[0]?.lastDocid ?? 0;
+    if (lastDocid - scannedDocid <= scannedDocid * MAX_UNSCANNED_FRACTION) {
+      return [
+        ...stored.map(({ words }) => words),
+        await this.loadWordsAfter(scannedDocid),
+      ];
+    }
+    const chunks = await this.scanIndex('');
+    // Without the copy, the next load only scans again.
+    this.storeChunks(chunks, lastDocid, version).catch(() => undefined);
+    return chunks;
+  }
+
+  private async loadWordsAfter(docid: number): Promise<string> {
+    const rows = await this.cache.query<{ text: string }>(
+      "SELECT search_title || ' ' || search_body AS text FROM template WHERE docid > ?",
+      [docid],
+    );
+    return [...new Set(rows.flatMap(({ text }) => splitTokens(text)))].join(
+      ' ',
+    );
+  }
+
+  private storeChunks(
+    chunks: string[],
+    lastDocid: number,
+    version: number,
+  ): Promise<void> {
     return this.cache.write(transaction => {
-      if (chunks.length > 0 && this.cache.templateVersion === version) {
+      // After a wipe, the file belongs to the next user.
+      if (this.cache.templateVersion === version) {
         transaction.statements.push(
           ['DELETE FROM word_chunk', []],
           ...buildInserts(
-            'INSERT INTO word_chunk (words)',
-            chunks.map(words => [words]),
+            'INSERT INTO word_chunk (words, last_docid)',
+            chunks.map(words => [words, lastDocid]),
           ),
         );
       }

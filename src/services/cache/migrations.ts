@@ -10,9 +10,10 @@ const INITIAL_SCHEMA = [
     updated_at TEXT NOT NULL
   )`,
 
-  // Rows are inserted and deleted, never updated. `category_id` is '' for none.
+  // Rows are inserted and deleted, never updated, so a later text has a higher docid.
+  // `category_id` is '' for none.
   `CREATE TABLE template (
-    docid INTEGER PRIMARY KEY,
+    docid INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
     scope TEXT NOT NULL,
     category_id TEXT NOT NULL,
@@ -32,8 +33,8 @@ const INITIAL_SCHEMA = [
   'CREATE VIRTUAL TABLE template_search USING fts4(content="template", search_title, search_body)',
   'CREATE VIRTUAL TABLE template_word USING fts4aux(template_search)',
 
-  // A copy of `template_word` that loads quickly. Every change of a template empties it.
-  'CREATE TABLE word_chunk (words TEXT NOT NULL)',
+  // A copy of `template_word` that loads quickly, for the templates up to `last_docid`.
+  'CREATE TABLE word_chunk (words TEXT NOT NULL, last_docid INTEGER NOT NULL)',
 
   // Lets the category tree load without counting templates.
   `CREATE TABLE template_count (

@@ -2,7 +2,6 @@ import type { Category, Template } from '../../domain/records';
 import type { Transaction } from './Cache';
 import { toIndexText } from './indexText';
 import { buildDeletes, buildInserts } from './sql';
-import { invalidateWords } from './Vocabulary';
 
 export type StoredTemplate = Omit<Template, 'isFavorite' | 'isPending'>;
 export type StoredCategory = Omit<Category, 'isPending'>;
@@ -19,9 +18,6 @@ export function deleteRecords(
   ids: string[],
 ): void {
   transaction.statements.push(...buildDeletes(table, ids));
-  if (table === 'template' && ids.length > 0) {
-    invalidateWords(transaction);
-  }
 }
 
 export function putTemplates(
@@ -31,6 +27,7 @@ export function putTemplates(
   if (templates.length === 0) {
     return;
   }
+  transaction.hasWrittenTemplates = true;
   // INSERT OR REPLACE would not fire the delete trigger.
   deleteRecords(
     transaction,

@@ -1,10 +1,7 @@
 import minBy from 'lodash/minBy';
+import { buildSearchResult } from '../../domain/buildSearchResult';
 import type { Scope, Template } from '../../domain/records';
-import {
-  buildSearchResult,
-  parseSearchTerms,
-  type SearchResult,
-} from '../../domain/search';
+import { parseSearchTerms, type SearchResult } from '../../domain/search';
 import type { Cache } from './Cache';
 import { loadCategoryPaths } from './categoryQueries';
 import { splitTokens, toIndexText } from './indexText';

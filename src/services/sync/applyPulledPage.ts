@@ -1,7 +1,6 @@
 import type { PullResponse } from '../api/types';
 import type { AppServices } from '../appServices';
 import type { Cache, Transaction } from '../cache/Cache';
-import { invalidateWords } from '../cache/Vocabulary';
 import { writeValue } from '../storage/deviceStorage';
 import { loadPendingKeys } from './changeQueue';
 import { storeServerRecords } from './serverRecords';
@@ -37,7 +36,6 @@ function discardSyncedRecords(transaction: Transaction): void {
     ]);
   }
   transaction.statements.push(['DELETE FROM pull_position', []]);
-  invalidateWords(transaction);
 }
 
 /** Stores the page that was requested with `since`, in one transaction with its cursor. */

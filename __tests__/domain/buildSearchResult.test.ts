@@ -1,9 +1,6 @@
+import { buildSearchResult } from '../../src/domain/buildSearchResult';
 import type { Template } from '../../src/domain/records';
-import {
-  buildSearchResult,
-  parseSearchTerms,
-  type TextRange,
-} from '../../src/domain/search';
+import { parseSearchTerms, type TextRange } from '../../src/domain/search';
 
 function buildResult(query: string, title: string, body = 'Body') {
   const template = { title, body } as Template;
