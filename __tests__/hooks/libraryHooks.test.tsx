@@ -1,4 +1,9 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  renderHook,
+  waitFor,
+} from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { useCategoryTemplates } from '../../src/hooks/useCategoryTemplates';
 import { useNotices } from '../../src/hooks/useNotices';
@@ -9,6 +14,9 @@ import { useTreeRows } from '../../src/hooks/useTreeRows';
 import { noticeRaised } from '../../src/store/notices/noticesSlice';
 import { sessionExpired } from '../../src/store/session/sessionSlice';
 import { createOfflineDevice, type TestDevice } from '../support/TestDevice';
+
+// The default of one second can pass during a single render on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 const MANY_TEMPLATES = Array.from({ length: 120 }, (_, index) => ({
   title: `Template ${String(index).padStart(3, '0')}`,

@@ -26,7 +26,7 @@ async function renderDrafts(kind = 'reply') {
   return { store, services, result, unmount, renderCaller, requestDrafts };
 }
 
-const respond = (data, status?) =>
+const sendResponse = (data, status?) =>
   act(async () => api.getLastRequest().respond(data, status));
 
 test.each(['reply', 'template', 'improve', 'translate'])(
@@ -36,7 +36,7 @@ test.each(['reply', 'template', 'improve', 'translate'])(
 
     await requestDrafts();
     expect(result.current.isLoading).toBe(true);
-    await respond({ drafts: ['Bonjour'] });
+    await sendResponse({ drafts: ['Bonjour'] });
 
     expect(api.getLastRequest().config).toMatchObject({
       url: `/ai/${kind}`,
@@ -101,7 +101,7 @@ test.each([
   const { result, requestDrafts } = await renderDrafts();
 
   await requestDrafts();
-  await respond({ code }, status);
+  await sendResponse({ code }, status);
 
   expect(result.current.errorMessage).toContain(message);
 });
@@ -121,10 +121,10 @@ test.each([
 test('keeps the previous drafts when a further request fails', async () => {
   const { result, requestDrafts } = await renderDrafts();
   await requestDrafts();
-  await respond({ drafts: ['First'] });
+  await sendResponse({ drafts: ['First'] });
 
   await requestDrafts();
-  await respond({ code: 'ai_failed' }, 502);
+  await sendResponse({ code: 'ai_failed' }, 502);
 
   expect(result.current.drafts).toEqual(['First']);
 });
@@ -135,7 +135,7 @@ test('aborts a cancelled request and ignores its answer', async () => {
 
   act(() => result.current.cancelRequest());
   expect(api.getLastRequest().config.signal?.aborted).toBe(true);
-  await respond({ drafts: ['Late'] });
+  await sendResponse({ drafts: ['Late'] });
 
   expect(result.current).toMatchObject({
     isLoading: false,
@@ -149,7 +149,7 @@ test('ignores the answer to a request that a newer one replaced', async () => {
   await requestDrafts();
   await requestDrafts();
 
-  await respond({ drafts: ['New'] });
+  await sendResponse({ drafts: ['New'] });
   await act(async () => api.requests[0].respond({ drafts: ['Old'] }));
 
   expect(result.current.drafts).toEqual(['New']);
@@ -158,7 +158,7 @@ test('ignores the answer to a request that a newer one replaced', async () => {
 test('shows drafts only to the component that requested them', async () => {
   const { requestDrafts, renderCaller } = await renderDrafts();
   await requestDrafts();
-  await respond({ drafts: ['Bonjour'] });
+  await sendResponse({ drafts: ['Bonjour'] });
 
   expect(renderCaller().result.current.drafts).toEqual([]);
 });
@@ -166,7 +166,7 @@ test('shows drafts only to the component that requested them', async () => {
 test('removes the drafts from the store on unmount', async () => {
   const { store, requestDrafts, unmount } = await renderDrafts();
   await requestDrafts();
-  await respond({ drafts: ['Bonjour'] });
+  await sendResponse({ drafts: ['Bonjour'] });
 
   unmount();
 
@@ -176,9 +176,18 @@ test('removes the drafts from the store on unmount', async () => {
 test('removes the drafts on sign-out', async () => {
   const { store, result, requestDrafts } = await renderDrafts();
   await requestDrafts();
-  await respond({ drafts: ['Bonjour'] });
+  await sendResponse({ drafts: ['Bonjour'] });
 
   await act(async () => store.dispatch(signedOut('deactivation')));
 
   expect(result.current.drafts).toEqual([]);
+});
+
+test('stops loading when the session expires', async () => {
+  const { result, requestDrafts } = await renderDrafts();
+  await requestDrafts();
+
+  await sendResponse({ code: 'unauthorized' }, 401);
+
+  expect(result.current.isLoading).toBe(false);
 });

@@ -1,6 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { buffers, eventChannel } from 'redux-saga';
-import { call, put, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, delay, put, take, type SagaGenerator } from 'typed-redux-saga';
+
+const RESTART_DELAY_MS = 1000;
 
 export type Emit = (action: UnknownAction) => void;
 
@@ -28,5 +30,20 @@ export function* callWithFallback<Value>(
     return (yield* call(operation)) as Value;
   } catch {
     return fallback;
+  }
+}
+
+/** An uncaught error would otherwise cancel every saga, until the process ends. */
+export function* restartOnError(
+  saga: () => SagaGenerator<void>,
+): SagaGenerator<void> {
+  while (true) {
+    try {
+      return yield* call(saga);
+    } catch (error) {
+      // eslint-disable-next-line no-console -- The message is omitted because it can hold user text.
+      console.error(`Restarting ${saga.name} after ${(error as Error).name}.`);
+    }
+    yield* delay(RESTART_DELAY_MS);
   }
 }

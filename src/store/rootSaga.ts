@@ -1,13 +1,14 @@
 import {
-  all,
   call,
   fork,
   select,
   takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { aiSaga } from './ai/aiSaga';
+import { deleteLeftoverRecordings, dictationSaga } from './ai/dictationSaga';
+import { draftsSaga } from './ai/draftsSaga';
 import { deviceSaga } from './device/deviceSaga';
+import { restartOnError } from './effects';
 import {
   restoreSession,
   sessionSaga,
@@ -28,22 +29,26 @@ import { syncSaga } from './sync/syncSaga';
 function* runStatusSagas(): SagaGenerator<void> {
   const status = yield* select(selectSessionStatus);
   if (status === 'signedIn') {
-    yield* all([call(syncSaga), call(aiSaga), call(watchSessionExpiry)]);
+    yield* fork(restartOnError, syncSaga);
+    yield* fork(restartOnError, draftsSaga);
+    yield* fork(restartOnError, dictationSaga);
+    yield* fork(restartOnError, watchSessionExpiry);
   } else if (status === 'expired') {
-    yield* call(watchExpiredSession);
+    yield* fork(restartOnError, watchExpiredSession);
   }
 }
 
 export function* rootSaga(): SagaGenerator<void> {
-  yield* fork(deviceSaga);
-  yield* fork(sessionSaga);
-  yield* fork(signInSaga);
+  yield* fork(deleteLeftoverRecordings);
+  yield* fork(restartOnError, deviceSaga);
+  yield* fork(restartOnError, sessionSaga);
+  yield* fork(restartOnError, signInSaga);
   // Cancelling at each change keeps a request of one session from writing into the next.
   yield* takeLatest(
     [sessionRestored, signedIn, signedOut, sessionExpired],
     runStatusSagas,
   );
-  yield* fork(settingsSaga);
+  yield* fork(restartOnError, settingsSaga);
   yield* call(restoreSettings);
   yield* call(restoreSession);
 }

@@ -5,30 +5,34 @@ import { connectChangeSocket } from '../../../src/services/sync/changeSocket';
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.useFakeTimers();
 
-function connectRefusedSocket(baseUrl = 'https://api.example') {
+function connectSocket(baseUrl = 'https://api.example') {
   const socket = Object.assign(new EventEmitter(), {
     active: false,
     connect: jest.fn(),
-    disconnect: jest.fn(),
+    disconnect: () => socket.emit('disconnect', 'io client disconnect'),
   });
   (io as jest.Mock).mockReturnValue(socket);
   const onChange = jest.fn();
   const disconnect = connectChangeSocket(baseUrl, 'token', onChange);
-  socket.emit('connect_error', new Error('service_unavailable'));
   return { socket, onChange, disconnect };
 }
 
-test('a refused connection causes a pull and is tried again', () => {
-  const { socket, onChange } = connectRefusedSocket();
+test.each([
+  ['refused', 'connect_error'],
+  ['closed', 'disconnect'],
+])('a socket that the server %s causes a pull and reconnects', (_, event) => {
+  const { socket, onChange } = connectSocket();
 
+  socket.emit(event);
   jest.runAllTimers();
 
   expect(onChange).toHaveBeenCalledTimes(1);
   expect(socket.connect).toHaveBeenCalledTimes(1);
 });
 
-test('disconnecting cancels the retry', () => {
-  const { socket, disconnect } = connectRefusedSocket();
+test('a socket that the device closed does not reconnect', () => {
+  const { socket, disconnect } = connectSocket();
+  socket.emit('connect_error');
 
   disconnect();
   jest.runAllTimers();
@@ -37,7 +41,7 @@ test('disconnecting cancels the retry', () => {
 });
 
 test('the path of the base URL is a prefix, not a namespace', () => {
-  connectRefusedSocket('https://example.com/replydeck/');
+  connectSocket('https://example.com/replydeck/');
 
   expect(io).toHaveBeenLastCalledWith(
     'https://example.com',

@@ -6,9 +6,12 @@ import {
   recordingStopped,
   transcriptionRetried,
 } from '../../../src/store/ai/dictationSlice';
-import { signedOut } from '../../../src/store/session/sessionSlice';
+import {
+  sessionExpired,
+  signedOut,
+} from '../../../src/store/session/sessionSlice';
 import { installFakeAiApi } from '../../support/fakeAiApi';
-import { createSignedInStore } from '../../support/signedInStore';
+import { createSignedInStore, startStore } from '../../support/signedInStore';
 
 const api = installFakeAiApi();
 
@@ -34,7 +37,7 @@ async function createDictation() {
   };
 }
 
-async function respond(data, status?) {
+async function sendResponse(data, status?) {
   api.getLastRequest().respond(data, status);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -52,7 +55,7 @@ test('deletes the file once the transcript has arrived', async () => {
   const { recordFor, getState, recorder } = await createDictation();
 
   await recordFor(1000);
-  await respond({ text: 'See you tomorrow' });
+  await sendResponse({ text: 'See you tomorrow' });
 
   expect(getState().transcript).toBe('See you tomorrow');
   expect(recorder.fileCount).toBe(0);
@@ -74,7 +77,7 @@ test('keeps a full-length recording when the held touch is cancelled afterwards'
   await dispatchAndWait(recordingRequested(), 60_000);
 
   await dispatchAndWait(recordingCancelled());
-  await respond({ text: 'A long message' });
+  await sendResponse({ text: 'A long message' });
 
   expect(getState().transcript).toBe('A long message');
 });
@@ -94,7 +97,7 @@ test('reports an empty transcript as no speech', async () => {
   const { recordFor, getState } = await createDictation();
 
   await recordFor(1000);
-  await respond({ text: '' });
+  await sendResponse({ text: '' });
 
   expect(getState().failure?.message).toBe("Didn't catch that");
 });
@@ -103,11 +106,11 @@ test('keeps the file after a failed upload and sends it again', async () => {
   const { recordFor, dispatchAndWait, getState, recorder } =
     await createDictation();
   await recordFor(1000);
-  await respond({ code: 'ai_failed' }, 502);
+  await sendResponse({ code: 'ai_failed' }, 502);
   expect(recorder.fileCount).toBe(1);
 
   await dispatchAndWait(transcriptionRetried());
-  await respond({ text: 'Hello' });
+  await sendResponse({ text: 'Hello' });
 
   expect(getState().transcript).toBe('Hello');
 });
@@ -116,7 +119,7 @@ test('deletes the file after a refusal', async () => {
   const { recordFor, getState, recorder } = await createDictation();
 
   await recordFor(1000);
-  await respond({ code: 'ai_refused' }, 422);
+  await sendResponse({ code: 'ai_refused' }, 422);
 
   expect(getState().failure?.message).toBe('Request not allowed');
   expect(recorder.fileCount).toBe(0);
@@ -125,6 +128,7 @@ test('deletes the file after a refusal', async () => {
 test.each([
   ['cancel', recordingCancelled()],
   ['discard', dictationDiscarded()],
+  ['session expiry', sessionExpired()],
   ['sign-out', signedOut('deactivation')],
 ])('stops and deletes a recording on %s', async (_, action) => {
   const { dispatchAndWait, recorder } = await createDictation();
@@ -174,11 +178,11 @@ test('records again after the recorder failed to start', async () => {
   expect(recorder.isRecording).toBe(true);
 });
 
-test('deletes leftover recordings at start', async () => {
+test('deletes leftover recordings at start, even while signed out', async () => {
   const services = createFakeServices();
   services.audioRecorder.fileCount = 2;
 
-  await createSignedInStore({ services });
+  await startStore(services);
 
   expect(services.audioRecorder.fileCount).toBe(0);
 });

@@ -112,6 +112,21 @@ describe('opening a link', () => {
     expect(device.state.session.status).toBe('signedOut');
   });
 
+  test('a sign-out during the confirmation does not block the next link', async () => {
+    const device = await startDeviceWithPendingTemplate();
+    device.dispatch(
+      linkOpened(await server.requestLink(device, server.company.manager)),
+    );
+    await device.waitForState(({ signIn }) => signIn.step === 'confirming');
+    await device.dispatch(signOut());
+
+    await server.signIn(device, server.company.member2);
+
+    expect(device.state.session.account?.userId).toBe(
+      server.company.member2.id,
+    );
+  });
+
   describe('of another user', () => {
     async function openManagerLink() {
       const device = await startDeviceWithPendingTemplate();

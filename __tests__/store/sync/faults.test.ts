@@ -149,6 +149,40 @@ test.each([
   },
 );
 
+test('a push result that is stored while the network is lost reaches the screen', async () => {
+  const device = await server.startDevice(server.company.member);
+  device.goOffline();
+  await device.createTemplate({ title: 'Pending' });
+  const { database } = device.services;
+  const executeBatch = database.executeBatch.bind(database);
+  jest.spyOn(database, 'executeBatch').mockImplementation(statements => {
+    if (
+      statements.some(([sql]) => sql.includes('DELETE FROM pending_change'))
+    ) {
+      device.goOffline();
+    }
+    return executeBatch(statements);
+  });
+
+  await device.sync();
+
+  expect(device.state.sync).toMatchObject({
+    pendingCount: 0,
+    hasFailed: false,
+  });
+});
+
+test('losing the network ends a sync without waiting for its response', async () => {
+  const device = await server.startDevice(server.company.member);
+  const heldPull = device.proxy.holdNextResponse();
+  void device.sync();
+  await heldPull;
+
+  device.goOffline();
+
+  expect(device.state.sync.isSyncing).toBe(false);
+});
+
 describe('one user’s data never reaches the next', () => {
   test('after a sign-out during a pull', async () => {
     const device = await server.startDevice(server.company.member);

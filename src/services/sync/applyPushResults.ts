@@ -71,7 +71,7 @@ function keepRejectedText(
 }
 
 /** Removes an acknowledged `entry`. Returns true if its record is still pending. */
-async function settleEntry(
+async function acknowledgeEntry(
   cache: Cache,
   transaction: Transaction,
   entry: QueueEntry,
@@ -119,7 +119,7 @@ export function applyPushResults(
       if (!result) {
         continue;
       }
-      if (await settleEntry(cache, transaction, entry, result)) {
+      if (await acknowledgeEntry(cache, transaction, entry, result)) {
         pendingKeys.add(getEditKey(entry.change));
       }
       const notice = describeResult(entry.change, result);

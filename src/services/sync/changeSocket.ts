@@ -2,7 +2,7 @@
 // connects, does not evaluate socket.io.
 import { io } from 'socket.io-client';
 
-const REFUSAL_RETRY_DELAY_MS = 15_000;
+const RECONNECT_DELAY_MS = 15_000;
 
 /** Calls `onChange` whenever the server can have something to pull. Returns the disconnect function. */
 export function connectChangeSocket(
@@ -19,19 +19,22 @@ export function connectChangeSocket(
     auth: { token: sessionToken },
     forceNew: true,
   });
-  socket.on('connect', onChange);
-  socket.on('templates_changed', onChange);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  socket.on('connect_error', () => {
-    // socket.io does not retry a connection that the server refused. A pull finds
-    // out whether the session has ended; if it has not, the refusal was an outage.
+  // socket.io does not reconnect after the server refused or closed the socket. The
+  // pull finds out whether the session has ended; if not, the cause was an outage.
+  function handleConnectionLoss(): void {
     if (!socket.active) {
       onChange();
-      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+      retryTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
     }
-  });
+  }
+  socket.on('connect', onChange);
+  socket.on('templates_changed', onChange);
+  socket.on('connect_error', handleConnectionLoss);
+  socket.on('disconnect', handleConnectionLoss);
   return () => {
     clearTimeout(retryTimer);
+    socket.off('disconnect', handleConnectionLoss);
     socket.disconnect();
   };
 }

@@ -1,8 +1,10 @@
-import type { AxiosInstance } from 'axios';
 import { select, type SagaGenerator } from 'typed-redux-saga';
 import { ApiError } from '../../services/api/ApiError';
 import { selectIsOnline } from '../device/deviceSlice';
-import { callAuthenticated } from '../session/callAuthenticated';
+import {
+  callAuthenticated,
+  type ApiRequest,
+} from '../session/callAuthenticated';
 import { OFFLINE_MESSAGE } from '../session/errorMessages';
 
 export interface AiFailure {
@@ -13,12 +15,12 @@ export interface AiFailure {
 
 /** Sends nothing while offline. Cancelling the calling saga aborts the request. */
 export function* callAiService<Value>(
-  sendRequest: (http: AxiosInstance, signal: AbortSignal) => Promise<Value>,
+  request: ApiRequest<Value>,
 ): SagaGenerator<Value> {
   if (!(yield* select(selectIsOnline))) {
     throw new ApiError('network');
   }
-  return yield* callAuthenticated(sendRequest);
+  return yield* callAuthenticated(request);
 }
 
 export function describeAiError(error: unknown): AiFailure {

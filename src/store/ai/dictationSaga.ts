@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import { buffers, channel, type Channel } from 'redux-saga';
 import {
   call,
@@ -14,6 +13,7 @@ import { MAX_RECORDING_MS } from '../../constants/limits';
 import type { Recording } from '../../platform/types';
 import { transcribeRecording } from '../../services/api/ai';
 import { getServices } from '../context';
+import { callWithFallback } from '../effects';
 import {
   callAiService,
   describeAiError,
@@ -60,7 +60,7 @@ function* recordUntilLimit(
 }
 
 /** After a failure that can be retried, waits for the user and uploads again. */
-function* transcribe(recording: Recording): SagaGenerator<void> {
+function* uploadRecording(recording: Recording): SagaGenerator<void> {
   while (true) {
     yield* put(transcriptionStarted());
     try {
@@ -103,7 +103,7 @@ function* recordAndTranscribe(
   if (recording === null) {
     yield* put(dictationFailed(NO_SPEECH));
   } else {
-    yield* call(transcribe, recording);
+    yield* call(uploadRecording, recording);
   }
 }
 
@@ -137,15 +137,18 @@ function* watchPermission(): SagaGenerator<void> {
   }
 
   yield* takeLatest(microphoneNeeded, function* () {
-    const isGranted = yield* call(() => obtainPermission().catch(() => false));
+    const isGranted = yield* callWithFallback(obtainPermission, false);
     yield* put(permissionChecked(isGranted));
   });
 }
 
-export function* dictationSaga(): SagaGenerator<void> {
+/** A process that was killed during a dictation leaves its file behind. */
+export function* deleteLeftoverRecordings(): SagaGenerator<void> {
   const { audioRecorder } = (yield* getServices()).platform;
-  // A process that was killed during a dictation leaves its file behind.
-  void audioRecorder.deleteRecordings().catch(noop);
+  yield* callWithFallback(() => audioRecorder.deleteRecordings(), undefined);
+}
+
+export function* dictationSaga(): SagaGenerator<void> {
   yield* takeLeading(recordingRequested, runDictation);
   yield* call(watchPermission);
 }

@@ -1,9 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   DraftKind,
   DraftRequest,
   DraftResult,
 } from '../../services/api/ai';
+import { sessionExpired, signedIn } from '../session/sessionSlice';
 
 export interface DraftState {
   isLoading: boolean;
@@ -67,6 +68,14 @@ export const draftsSlice = createSlice({
     draftsCleared(state, { payload }: PayloadAction<Caller>) {
       delete state[payload.callerId];
     },
+  },
+  extraReducers: builder => {
+    // A change of the session aborts the requests in flight.
+    builder.addMatcher(isAnyOf(sessionExpired, signedIn), state => {
+      for (const draftState of Object.values(state)) {
+        draftState.isLoading = false;
+      }
+    });
   },
 });
 

@@ -15,7 +15,10 @@ import { libraryChanged } from './librarySlice';
 import { runEdit } from './runEdit';
 
 /** Expands the rows above a template, so that Home shows it. */
-function revealCategory({ scope, categoryId }: TemplateDraft): AppThunk<void> {
+function expandCategoryPath({
+  scope,
+  categoryId,
+}: TemplateDraft): AppThunk<void> {
   return async (dispatch, _getState, { cache }) => {
     const paths = await loadCategoryPaths(cache, [categoryId ?? '']);
     const keys = paths.get(categoryId ?? '')?.map(({ id }) => id);
@@ -36,7 +39,7 @@ export function saveTemplate(
     );
     if (result.ok) {
       // The template is saved even if its rows stay collapsed.
-      await dispatch(revealCategory(draft)).catch(() => undefined);
+      await dispatch(expandCategoryPath(draft)).catch(() => undefined);
     }
     return result;
   };

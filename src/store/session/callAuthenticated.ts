@@ -6,6 +6,11 @@ import { createHttpClient } from '../../services/api/httpClient';
 import { getServices } from '../context';
 import { selectSession, sessionExpired, signedOut } from './sessionSlice';
 
+export type ApiRequest<Value> = (
+  http: AxiosInstance,
+  signal: AbortSignal,
+) => Promise<Value>;
+
 /** Returns the action for an API error that ends the session. */
 export function getSessionEndAction(error: unknown): UnknownAction | null {
   if (hasErrorCode(error, 'account_inactive')) {
@@ -19,7 +24,7 @@ export function getSessionEndAction(error: unknown): UnknownAction | null {
  * when the saga is cancelled, which every change of the session does.
  */
 export function* callAuthenticated<Value>(
-  request: (http: AxiosInstance, signal: AbortSignal) => Promise<Value>,
+  request: ApiRequest<Value>,
 ): SagaGenerator<Value> {
   const { platform } = yield* getServices();
   const session = yield* select(selectSession);

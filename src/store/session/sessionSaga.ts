@@ -39,7 +39,7 @@ const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 const ACCESS_CHECK_INTERVAL_MS = 5 * 60_000;
 const UNIX_EPOCH = new Date(0).toISOString();
 
-function isValid(session: Session | null): boolean {
+function isSessionValid(session: Session | null): boolean {
   return session !== null && Date.parse(session.expiresAt) > Date.now();
 }
 
@@ -64,13 +64,13 @@ export function* restoreSession(): SagaGenerator<void> {
     return;
   }
   yield* call(restoreUserState);
-  const status = isValid(stored.session) ? 'signedIn' : 'expired';
+  const status = isSessionValid(stored.session) ? 'signedIn' : 'expired';
   yield* put(sessionRestored({ status, ...stored }));
 }
 
 /** Timers stop while nothing is on screen, so the time is also checked when something appears. */
 export function* watchSessionExpiry(): SagaGenerator<void> {
-  while (isValid(yield* select(selectSession))) {
+  while (isSessionValid(yield* select(selectSession))) {
     yield* race([
       delay(EXPIRY_CHECK_INTERVAL_MS),
       take([keyboardShown, foregroundChanged]),
@@ -79,23 +79,31 @@ export function* watchSessionExpiry(): SagaGenerator<void> {
   yield* put(sessionExpired());
 }
 
+/** Returns false if the server did not answer whether the user is active. */
+function* checkAccess(session: Session): SagaGenerator<boolean> {
+  const { platform } = yield* getServices();
+  const http = createHttpClient(platform.apiBaseUrl, session.sessionToken);
+  try {
+    yield* call(pullPage, http, new Date().toISOString());
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'account_inactive')) {
+      yield* put(signedOut('deactivation'));
+    }
+    return hasErrorCode(error, 'unauthorized');
+  }
+}
+
 /** An expired session no longer syncs, but a deactivated user's cache must still be wiped. */
 export function* watchExpiredSession(): SagaGenerator<void> {
-  const { platform } = yield* getServices();
   const session = yield* select(selectSession);
-  const http = createHttpClient(platform.apiBaseUrl, session?.sessionToken);
+  if (session === null) {
+    return;
+  }
   let nextCheckTime = 0;
-  while (session) {
-    if (Date.now() >= nextCheckTime) {
-      try {
-        yield* call(pullPage, http, new Date().toISOString());
-      } catch (error) {
-        if (hasErrorCode(error, 'account_inactive')) {
-          yield* put(signedOut('deactivation'));
-        } else if (hasErrorCode(error, 'unauthorized')) {
-          nextCheckTime = Date.now() + ACCESS_CHECK_INTERVAL_MS;
-        }
-      }
+  while (true) {
+    if (Date.now() >= nextCheckTime && (yield* call(checkAccess, session))) {
+      nextCheckTime = Date.now() + ACCESS_CHECK_INTERVAL_MS;
     }
     yield* take([keyboardShown, foregroundChanged, networkChanged]);
   }

@@ -102,7 +102,9 @@ function* obtainConsent(account: Account): SagaGenerator<boolean> {
     return true;
   }
   yield* put(confirmationRequired({ account, lostChangeCount }));
-  return linkConfirmed.match(yield* take([linkConfirmed, signInCancelled]));
+  // A sign-out removes the question from the screen, so no answer would follow.
+  const answer = yield* take([linkConfirmed, signInCancelled, signedOut]);
+  return linkConfirmed.match(answer);
 }
 
 function* startSession(
@@ -167,7 +169,9 @@ export function* signInSaga(): SagaGenerator<void> {
 
   // The link that starts the app arrives before the stored session is known.
   const links = yield* actionChannel(linkOpened, buffers.sliding(1));
-  yield* take(sessionRestored);
+  if ((yield* select(selectSessionStatus)) === 'restoring') {
+    yield* take(sessionRestored);
+  }
   let lastToken: string | undefined;
   while (true) {
     const { payload: url } = yield* take(links);

@@ -14,10 +14,7 @@ import {
   takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import {
-  countPendingRecords,
-  releaseHeldChanges,
-} from '../../services/sync/changeQueue';
+import { releaseHeldChanges } from '../../services/sync/changeQueue';
 import { connectChangeSocket } from '../../services/sync/changeSocket';
 import { getServices } from '../context';
 import {
@@ -27,14 +24,13 @@ import {
   selectIsForeground,
   selectIsOnline,
 } from '../device/deviceSlice';
-import { callWithFallback, forwardActions } from '../effects';
+import { forwardActions } from '../effects';
 import { cacheCorrupted } from '../library/librarySlice';
 import { noticeRaised } from '../notices/noticesSlice';
 import { selectSession } from '../session/sessionSlice';
-import { runSync } from './runSync';
+import { runSync, updatePendingCount } from './runSync';
 import {
   changeQueued,
-  pendingCounted,
   refreshRequested,
   selectSyncState,
   syncEnded,
@@ -62,20 +58,14 @@ function* attemptSync(): SagaGenerator<boolean> {
       if ((yield* select(selectSyncState)).refresh === 'running') {
         yield* call(releaseHeldChanges, cache);
       }
-      // A request on a lost network would only end at its timeout.
-      yield* race([call(runSync), call(waitUntilOffline)]);
+      yield* call(runSync);
     }
   } catch {
-    hasFailed = true;
+    // Reconnecting starts the next sync, so a lost network needs no retry.
+    hasFailed = yield* select(selectIsOnline);
   }
   yield* put(syncEnded({ hasFailed }));
   return hasFailed;
-}
-
-function* waitUntilOffline(): SagaGenerator<void> {
-  while (yield* select(selectIsOnline)) {
-    yield* take(networkChanged);
-  }
 }
 
 /** Runs one sync at a time. Any number of requests during a sync cause one more. */
@@ -94,14 +84,6 @@ function* processRequests(): SagaGenerator<void> {
     }
   } finally {
     requests.close();
-  }
-}
-
-function* countPending(): SagaGenerator<void> {
-  const { cache } = yield* getServices();
-  const count = yield* callWithFallback(() => countPendingRecords(cache), null);
-  if (count !== null) {
-    yield* put(pendingCounted(count));
   }
 }
 
@@ -133,7 +115,7 @@ function* watchConnection(): SagaGenerator<void> {
   }
 }
 
-function* syncIfDue(): SagaGenerator<void> {
+function* requestSyncIfDue(): SagaGenerator<void> {
   const { lastPulledAt, pendingCount } = yield* select(selectSyncState);
   // The clock can have been set back since the last pull.
   const elapsedMs = Math.abs(Date.now() - (lastPulledAt ?? 0));
@@ -156,10 +138,10 @@ function* reportCorruption(): SagaGenerator<void> {
 /** Runs while a user is signed in. */
 export function* syncSaga(): SagaGenerator<void> {
   yield* fork(processRequests);
-  yield* takeLatest([changeQueued, cacheCorrupted], countPending);
+  yield* takeLatest([changeQueued, cacheCorrupted], updatePendingCount);
   yield* takeEvery(cacheCorrupted, reportCorruption);
-  yield* takeEvery(keyboardShown, syncIfDue);
+  yield* takeEvery(keyboardShown, requestSyncIfDue);
   yield* fork(watchConnection);
-  yield* fork(countPending);
+  yield* fork(updatePendingCount);
   yield* put(syncRequested());
 }
