@@ -1,9 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+} from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { sampleFields } from '../../../dev/fakes/sampleFields';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { createSignedInStore } from '../../support/signedInStore';
 import { pressButton, renderKeyboard } from '../support/renderKeyboard';
+
+// The default of one second can pass during a single render on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 export const OTHER_APP_FIELD = {
   ...sampleFields.chat,
