@@ -22,12 +22,12 @@ interface WorkerFixtures {
 async function providePhone(
   page: Page,
   devApi: DevApi,
-  use: (phone: Phone) => Promise<void>,
+  provide: (phone: Phone) => Promise<void>,
 ) {
   const uncaughtErrors: Error[] = [];
   page.on('pageerror', error => uncaughtErrors.push(error));
   await page.goto('/');
-  await use(new Phone(page, devApi));
+  await provide(new Phone(page, devApi));
   expect(uncaughtErrors).toEqual([]);
 }
 
@@ -35,8 +35,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { option: true }],
 
   previewUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-    async ({}, use) => {
+    async ({}, provide) => {
       const { preview } = await import('vite');
       const api = await startTestServer();
       process.env.API_URL = api.url;
@@ -47,29 +46,29 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         build: { outDir: process.env.PREVIEW_DIRECTORY },
         preview: { port },
       });
-      await use(`http://127.0.0.1:${port}`);
+      await provide(`http://127.0.0.1:${port}`);
       await api.stop();
       await server.close();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  baseURL: ({ previewUrl }, use) => use(previewUrl),
+  baseURL: ({ previewUrl }, provide) => provide(previewUrl),
 
-  devApi: async ({ previewUrl }, use) => {
+  devApi: async ({ previewUrl }, provide) => {
     const devApi = new DevApi(previewUrl);
     await devApi.setAiMode('normal');
-    await use(devApi);
+    await provide(devApi);
   },
 
-  company: async ({ devApi, isSeeded }, use) =>
-    use(await devApi.createCompany({ isSeeded })),
+  company: async ({ devApi, isSeeded }, provide) =>
+    provide(await devApi.createCompany({ isSeeded })),
 
-  phone: ({ page, devApi }, use) => providePhone(page, devApi, use),
+  phone: ({ page, devApi }, provide) => providePhone(page, devApi, provide),
 
-  secondPhone: async ({ browser, devApi }, use) => {
+  secondPhone: async ({ browser, devApi }, provide) => {
     const context = await browser.newContext();
-    await providePhone(await context.newPage(), devApi, use);
+    await providePhone(await context.newPage(), devApi, provide);
     await context.close();
   },
 });
