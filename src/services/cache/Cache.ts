@@ -12,6 +12,9 @@ export interface Transaction {
 /** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
 const CORRUPTION_MESSAGE = /malformed|not a database/i;
 
+/** With the default of 2 MB, a large pull rereads and rewrites the same index pages. */
+const PAGE_CACHE_KIB = 16_000;
+
 /** The device's SQLite database: migrated on first use, with one writer at a time. */
 export class Cache {
   /** Changes when a template is written and when the file is deleted. */
@@ -20,7 +23,7 @@ export class Cache {
   onCorruption: (() => void) | null = null;
 
   private readonly database: Database;
-  private migration: Promise<void> | null = null;
+  private preparation: Promise<void> | null = null;
   private deletion: Promise<void> | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
 
@@ -68,25 +71,30 @@ export class Cache {
   deleteFile(): Promise<void> {
     this.deletion ??= this.database.deleteFile().finally(() => {
       this.deletion = null;
-      this.migration = null;
+      this.preparation = null;
       this.templateVersion += 1;
     });
     return this.deletion;
+  }
+
+  private async prepareDatabase(): Promise<void> {
+    await migrateDatabase(this.database);
+    await this.database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   }
 
   private async runOperation<Value>(
     operation: () => Promise<Value>,
   ): Promise<Value> {
     await this.deletion;
-    const migration = (this.migration ??= migrateDatabase(this.database));
+    const preparation = (this.preparation ??= this.prepareDatabase());
     try {
-      await migration;
+      await preparation;
       return await operation();
     } catch (error) {
       // Concurrent operations fail together, and only the first one recovers.
-      if (this.migration === migration) {
+      if (this.preparation === preparation) {
         // Android deletes a corrupt file by itself, so the schema is checked again.
-        this.migration = null;
+        this.preparation = null;
         if (CORRUPTION_MESSAGE.test(String((error as Error).message))) {
           await this.deleteFile();
           this.onCorruption?.();
