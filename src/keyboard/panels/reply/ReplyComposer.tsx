@@ -21,7 +21,7 @@ import { MessageInput } from '../shared/MessageInput';
 import { PanelFrame } from '../shared/PanelFrame';
 import { PanelScrollView } from '../shared/PanelScrollView';
 import { ReplyOptionPicker } from './ReplyOptionPicker';
-import { SHORT_LANGUAGE_OPTIONS, type ReplyOptions } from './replyOptions';
+import type { ReplyOptions } from './replyOptions';
 
 interface Props {
   messageBuffer: TextBuffer;
@@ -87,11 +87,7 @@ export function ReplyComposer({
               showsHorizontalScrollIndicator={false}
               style={styles.chips}
             >
-              <WritingChips
-                {...options}
-                languageOptions={SHORT_LANGUAGE_OPTIONS}
-                onOpenPicker={setEditedOption}
-              />
+              <WritingChips {...options} onOpenPicker={setEditedOption} />
             </PanelScrollView>
             <Button
               label="Generate"

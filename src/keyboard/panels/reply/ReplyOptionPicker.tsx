@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { MESSAGE_LANGUAGE_OPTION } from '../../../components/ai/messageLanguage';
 import { TONE_ICONS } from '../../../components/ai/toneIcons';
 import type { WritingOptionName } from '../../../components/ai/WritingChips';
 import { EMOJI_RANGE_OPTIONS, TONE_OPTIONS } from '../../../constants/options';
 import { LanguagePicker } from '../shared/LanguagePicker';
 import { OptionPicker } from '../shared/OptionPicker';
-import { MESSAGE_LANGUAGE_OPTION, type ReplyOptions } from './replyOptions';
+import type { ReplyOptions } from './replyOptions';
 
 interface Props {
   name: WritingOptionName;

@@ -1,7 +1,4 @@
-import {
-  LANGUAGE_OPTIONS,
-  type LanguageOption,
-} from '../../../constants/languages';
+import { SHORT_LANGUAGE_OPTIONS } from '../../../components/ai/messageLanguage';
 import {
   EMOJI_RANGE_OPTIONS,
   getOptionLabel,
@@ -13,18 +10,6 @@ export type ReplyOptions = Pick<
   DraftRequest,
   'tone' | 'language' | 'emojiRange'
 >;
-
-export const MESSAGE_LANGUAGE_OPTION: LanguageOption = {
-  value: 'auto',
-  label: 'Same as the message',
-  nativeLabel: 'Same as the message',
-};
-
-/** For the chip and the summary, which have no room for the full label. */
-export const SHORT_LANGUAGE_OPTIONS = [
-  { value: MESSAGE_LANGUAGE_OPTION.value, label: 'Same language' },
-  ...LANGUAGE_OPTIONS,
-];
 
 export function formatReplyOptions({
   tone,
