@@ -1,11 +1,11 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { OptionRow } from '../ui/OptionRow';
+import { RadioRow } from '../ui/RadioRow';
 import { Sheet } from './Sheet';
 
 export interface PickerOption<Value> extends Omit<
-  ComponentProps<typeof OptionRow>,
+  ComponentProps<typeof RadioRow>,
   'isSelected' | 'onPress'
 > {
   value: Value;
@@ -56,7 +56,7 @@ function OptionList<Value extends string | null>({
     <View role="radiogroup" aria-label={title}>
       {options.map(
         ({ value: optionValue, label, description, icon, depth }) => (
-          <OptionRow
+          <RadioRow
             key={optionValue ?? ''}
             label={label}
             description={description}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { filterLanguages } from '../../../components/ai/filterLanguages';
 import { GroupedRow } from '../../../components/ui/GroupedRow';
-import { OptionRow } from '../../../components/ui/OptionRow';
+import { RadioRow } from '../../../components/ui/RadioRow';
 import {
   LANGUAGE_OPTIONS,
   type LanguageOption,
@@ -82,7 +82,7 @@ export function LanguagePicker({
               isFirst={index === 0}
               isLast={index === options.length - 1}
             >
-              <OptionRow
+              <RadioRow
                 label={item.label}
                 description={
                   item.nativeLabel === item.label ? undefined : item.nativeLabel

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListGroup } from '../../../components/ui/ListGroup';
-import { OptionRow } from '../../../components/ui/OptionRow';
+import { RadioRow } from '../../../components/ui/RadioRow';
 import type { Option } from '../../../constants/options';
 import { PanelFrame } from './PanelFrame';
 import { PanelHeader } from './PanelHeader';
@@ -33,7 +33,7 @@ export function OptionPicker<Value extends string>({
         <View role="radiogroup" aria-label={title}>
           <ListGroup>
             {options.map(({ value, ...rowProps }) => (
-              <OptionRow
+              <RadioRow
                 key={value}
                 {...rowProps}
                 isSelected={value === selectedValue}

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** One choice of a picker. Its parent has the role `radiogroup`. */
-export const OptionRow = memo(function OptionRow({
+export const RadioRow = memo(function RadioRow({
   label,
   description,
   icon,
