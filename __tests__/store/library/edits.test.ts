@@ -37,6 +37,20 @@ describe('templates', () => {
     ]);
   });
 
+  test('an edit gets a later version even if the clock is behind', async () => {
+    const device = await createOfflineDevice({
+      templates: [{ title: 'Delay', updatedAt: '2999-01-01T00:00:00.000Z' }],
+    });
+
+    await device.editTemplate(await device.getTemplate('Delay'), {
+      body: 'Edited',
+    });
+
+    expect((await device.getTemplate('Delay')).updatedAt).toBe(
+      '2999-01-01T00:00:00.001Z',
+    );
+  });
+
   test('saving expands the categories above the template', async () => {
     const device = await createOfflineDevice({ categories: CATEGORIES });
 

@@ -1,3 +1,5 @@
+import { DEFAULT_PREFERENCES } from '../../../src/domain/records';
+import { loadPreferences } from '../../../src/services/library/preferenceEdits';
 import { signOut } from '../../../src/store/session/accountThunks';
 import {
   preferencesChanged,
@@ -33,6 +35,18 @@ test('sign-out keeps the keyboard language and drops what belongs to the user', 
     device: { keyboardLanguage: 'fr', recentLanguages: [] },
     preferences: { tone: 'neutral' },
   });
+});
+
+test('the next user does not inherit the preferences', async () => {
+  const device = await createOfflineDevice();
+  device.dispatch(preferencesChanged({ tone: 'formal' }));
+
+  await device.dispatch(signOut());
+  await device.waitForWrites();
+
+  expect(await loadPreferences(device.services.keyValueStore)).toEqual(
+    DEFAULT_PREFERENCES,
+  );
 });
 
 test('a preference that cannot be stored is reported and reverts', async () => {

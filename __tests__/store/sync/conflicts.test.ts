@@ -47,6 +47,24 @@ test('the later edit wins, and the earlier text becomes a copy of its author', a
   ]);
 });
 
+test('a conflict on a personal template raises no notice', async () => {
+  const [first, second] = await server.startDevicePair();
+  await first.createTemplate({ title: 'Delay' });
+  await first.sync();
+  await second.sync();
+  const template = await second.getTemplate('Delay');
+  await first.editTemplate(template, { body: 'From the first device' });
+  await first.sync();
+
+  await second.editTemplate(template, { body: 'From the second device' });
+  await second.sync();
+
+  expect(await second.listTexts()).toContainEqual(
+    expect.objectContaining(COPY),
+  );
+  expect(second.state.notices).toEqual([]);
+});
+
 test('an editor that was open during a sync keeps the text that it never showed', async () => {
   const { first, second, template } = await startWithSharedTemplate();
   await second.editTemplate(template, { body: 'Unseen' });
