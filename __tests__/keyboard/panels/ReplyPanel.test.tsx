@@ -73,7 +73,7 @@ test('names the company templates that the drafts are based on', async () => {
     [{ id: '1', title: 'Late parcel' }],
   );
 
-  expect(screen.getByText('Based on Late parcel')).toBeOnTheScreen();
+  expect(screen.getByText('Based on “Late parcel”')).toBeOnTheScreen();
 });
 
 test('asks for the placeholders of a draft', async () => {

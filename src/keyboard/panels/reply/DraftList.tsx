@@ -65,7 +65,7 @@ export function DraftList({
           <View style={styles.sources}>
             <Icon icon={BookOpen} size="sm" />
             <AppText size="small" color="foregroundMuted" style={styles.text}>
-              Based on {sources.map(({ title }) => title).join(' · ')}
+              Based on {sources.map(({ title }) => `“${title}”`).join(' · ')}
             </AppText>
           </View>
         )}

@@ -17,7 +17,7 @@ import { PanelHeader } from './PanelHeader';
 import { PanelStatus } from './PanelStatus';
 import { SearchInput } from './SearchInput';
 
-const MAX_RECENT_LANGUAGES = 4;
+const MAX_RECENT_LANGUAGE_COUNT = 4;
 
 interface Props {
   value: string;
@@ -54,7 +54,7 @@ export function LanguagePicker({
     if (!leadingOptions.includes(option)) {
       const values = new Set([option.value, ...settings.recentLanguages]);
       updateSettings({
-        recentLanguages: [...values].slice(0, MAX_RECENT_LANGUAGES),
+        recentLanguages: [...values].slice(0, MAX_RECENT_LANGUAGE_COUNT),
       });
     }
     onSelect(option.value);

@@ -19,7 +19,7 @@ interface Props<Value extends string> {
   onBack: () => void;
 }
 
-/** Takes the place of the panel: a bottom sheet needs an Activity. */
+/** Replaces the panel's content, because a bottom sheet needs an Activity. */
 export function OptionPicker<Value extends string>({
   title,
   options,

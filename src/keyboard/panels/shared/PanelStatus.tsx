@@ -20,11 +20,17 @@ function StatusTitle({ title }: Props): ReactNode {
   );
 }
 
-function StatusRow({ icon, title, message, children }: Props): ReactNode {
+function StatusRow({
+  icon,
+  title,
+  message,
+  isError,
+  children,
+}: Props): ReactNode {
   useAnnouncement(title);
   return (
     <View style={styles.row}>
-      <IconDisc icon={icon} size="lg" />
+      <IconDisc icon={icon} size="lg" color={isError ? 'error' : 'primary'} />
       <View style={styles.rowText}>
         <AppText role="heading" size="heading" weight="bold">
           {title}

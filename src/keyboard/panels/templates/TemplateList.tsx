@@ -74,7 +74,11 @@ export function TemplateList({
 
   if (queries.some(query => query.hasFailed)) {
     return (
-      <PanelStatus icon={CircleAlert} title="Couldn't load your templates">
+      <PanelStatus
+        icon={CircleAlert}
+        isError
+        title="Couldn't load your templates"
+      >
         <Button
           label="Try again"
           isCompact

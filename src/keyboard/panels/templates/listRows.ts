@@ -7,7 +7,7 @@ import type { Scope, Template } from '../../../domain/records';
 import type { SearchResult } from '../../../domain/search';
 
 /** Favorites beyond this count are one tap away, so the categories stay near. */
-const MAX_OVERVIEW_FAVORITES = 5;
+const MAX_OVERVIEW_FAVORITE_COUNT = 5;
 
 export interface CategoryLocation {
   type: 'category';
@@ -25,7 +25,7 @@ export type ListRow = { key: string } & (
   | { type: 'allFavorites' }
 );
 
-export interface Library {
+interface Library {
   favorites: Template[];
   recents: Template[];
   trees: Record<Scope, CategoryTree>;
@@ -84,9 +84,9 @@ export function createOverviewRows({
   trees,
 }: Library): ListRow[] {
   const favoriteRows = createTemplateRows(
-    favorites.slice(0, MAX_OVERVIEW_FAVORITES),
+    favorites.slice(0, MAX_OVERVIEW_FAVORITE_COUNT),
   );
-  if (favorites.length > MAX_OVERVIEW_FAVORITES) {
+  if (favorites.length > MAX_OVERVIEW_FAVORITE_COUNT) {
     favoriteRows.push({ type: 'allFavorites', key: 'all' });
   }
   return [

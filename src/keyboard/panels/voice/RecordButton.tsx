@@ -31,7 +31,7 @@ export function RecordButton({
   const { colors } = useTheme();
   const origin = useRef({ x: 0, y: 0 });
 
-  function isFarFromOrigin({ nativeEvent }: GestureResponderEvent): boolean {
+  function isInCancelArea({ nativeEvent }: GestureResponderEvent): boolean {
     const { x, y } = origin.current;
     const distance = Math.hypot(nativeEvent.pageX - x, nativeEvent.pageY - y);
     return distance > CANCEL_DISTANCE;
@@ -67,8 +67,8 @@ export function RecordButton({
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleGrant}
-      onResponderMove={event => onChangeCancelling(isFarFromOrigin(event))}
-      onResponderRelease={event => endTouch(isFarFromOrigin(event))}
+      onResponderMove={event => onChangeCancelling(isInCancelArea(event))}
+      onResponderRelease={event => endTouch(isInCancelArea(event))}
       onResponderTerminate={() => endTouch(true)}
       style={[
         styles.halo,

@@ -31,10 +31,10 @@ function getHint(isRecording: boolean, isCancelling: boolean): string {
 export function Recorder({ dictation }: Props): ReactNode {
   const { inputMethod } = usePlatform();
   const isShort = useIsPanelShort();
-  const [isSlidAway, setIsSlidAway] = useState(false);
+  const [isInCancelArea, setIsInCancelArea] = useState(false);
   const { status, elapsedMs, levels, failure } = dictation;
   const isRecording = status === 'recording';
-  const isCancelling = isRecording && isSlidAway;
+  const isCancelling = isRecording && isInCancelArea;
 
   return (
     <View style={[styles.recorder, isShort && styles.row]}>
@@ -57,7 +57,7 @@ export function Recorder({ dictation }: Props): ReactNode {
         <RecordButton
           isRecording={isRecording}
           isCancelling={isCancelling}
-          onChangeCancelling={setIsSlidAway}
+          onChangeCancelling={setIsInCancelArea}
           onStart={() => {
             inputMethod.performHapticFeedback();
             dictation.startRecording();

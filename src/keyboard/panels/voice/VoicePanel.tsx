@@ -53,6 +53,7 @@ export function VoicePanel(): ReactNode {
     return (
       <PanelStatus
         icon={CircleAlert}
+        isError
         title={failure.message}
         message="Your recording is kept, so you don't need to say it again."
       >
