@@ -19,7 +19,7 @@ export interface CategoryTree {
 }
 
 /** Template counts by category id; the key null counts those without a category. */
-export type TemplateCounts = ReadonlyMap<string | null, number>;
+type TemplateCounts = ReadonlyMap<string | null, number>;
 
 function compareCategories(first: Category, second: Category): number {
   return first.sortIndex - second.sortIndex || (first.id < second.id ? -1 : 1);

@@ -1,4 +1,4 @@
-export interface Placeholder {
+interface Placeholder {
   /** The name as written, without the spaces around it. */
   name: string;
   /** Equal for names that differ only in case or Unicode composition. */

@@ -1,7 +1,7 @@
 import type { CategoryNode, CategoryTree } from './categoryTree';
 import type { Scope, Template } from './records';
 
-export interface CategoryTreeRow {
+interface CategoryTreeRow {
   type: 'category';
   key: string;
   /** Null for Uncategorized. */
@@ -11,7 +11,7 @@ export interface CategoryTreeRow {
   isExpanded: boolean;
 }
 
-export interface TemplateTreeRow {
+interface TemplateTreeRow {
   type: 'template';
   key: string;
   template: Template;
@@ -29,7 +29,7 @@ export interface TemplateRange {
   count: number;
 }
 
-export type OutlineEntry = CategoryTreeRow | TemplateRange;
+type OutlineEntry = CategoryTreeRow | TemplateRange;
 
 /** The keys of the Uncategorized rows, which are expanded on a new device. */
 export const UNCATEGORIZED_KEYS: Record<Scope, string> = {

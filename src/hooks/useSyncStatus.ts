@@ -2,7 +2,7 @@ import { refreshRequested, selectSyncState } from '../store/sync/syncSlice';
 import { useAppSelector } from './storeHooks';
 import { useBoundActions } from './useBoundActions';
 
-export interface SyncStatus {
+interface SyncStatus {
   isSyncing: boolean;
   /** No pull has completed yet, so the cache can be incomplete. */
   isFirstSync: boolean;

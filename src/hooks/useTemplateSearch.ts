@@ -7,7 +7,7 @@ import {
 } from '../services/cache/templateSearch';
 import { usePagedQuery, type PagedQuery, type PageRead } from './usePagedQuery';
 
-/** Shorter than the gap between typed keys, so only a held backspace is thinned out. */
+/** Shorter than the gap between typed keys, so only a held backspace is debounced. */
 const SEARCH_DEBOUNCE_MS = 60;
 
 function useDebouncedText(text: string): string {

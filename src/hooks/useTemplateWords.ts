@@ -3,7 +3,8 @@ import type { WordList } from '../services/cache/WordList';
 import { selectSyncAttemptCount } from '../store/sync/syncSlice';
 import { useCacheQuery, type CacheRead } from './useCacheQuery';
 
-const read: CacheRead<WordList> = ({ vocabulary }) => vocabulary.loadWords();
+const readWords: CacheRead<WordList> = ({ vocabulary }) =>
+  vocabulary.loadWords();
 
 /** Tells whether a word occurs in the cached templates. The object keeps its identity. */
 export function useTemplateWords(isEnabled: boolean): Pick<WordList, 'has'> {
@@ -11,7 +12,7 @@ export function useTemplateWords(isEnabled: boolean): Pick<WordList, 'has'> {
   // Every edit starts a sync.
   const { data } = useCacheQuery(
     'words',
-    isEnabled ? read : null,
+    isEnabled ? readWords : null,
     selectSyncAttemptCount,
   );
   const words = useRef(data);

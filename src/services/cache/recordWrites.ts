@@ -6,7 +6,7 @@ import { buildDeletes, buildInserts } from './sql';
 export type StoredTemplate = Omit<Template, 'isFavorite' | 'isPending'>;
 export type StoredCategory = Omit<Category, 'isPending'>;
 
-export interface StoredFavorite {
+interface StoredFavorite {
   templateId: string;
   deleted: boolean;
   updatedAt: string;

@@ -14,7 +14,7 @@ import { selectSyncState, type Page } from './sql';
 const RECENT_TEMPLATE_COUNT = 5;
 
 export const IS_FAVORITE = `EXISTS (
-  SELECT 1 FROM favorite AS star WHERE star.id = template.id AND star.is_deleted = 0
+  SELECT 1 FROM favorite WHERE favorite.id = template.id AND favorite.is_deleted = 0
 )`;
 
 const TEMPLATE_COLUMNS = `template.id AS id, scope, NULLIF(category_id, '') AS categoryId,

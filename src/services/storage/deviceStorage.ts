@@ -2,7 +2,7 @@ import type { Account, Preferences } from '../../domain/records';
 import type { DeviceSettings } from '../../domain/deviceSettings';
 import type { KeyValueStore } from '../../platform/types';
 
-export interface StoredPreferences extends Preferences {
+interface StoredPreferences extends Preferences {
   updatedAt: string;
 }
 

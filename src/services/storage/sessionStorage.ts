@@ -2,7 +2,7 @@ import type { Account, Session } from '../../domain/records';
 import type { AppServices } from '../appServices';
 import { readValue, writeValue } from './deviceStorage';
 
-export interface StoredSession {
+interface StoredSession {
   account: Account;
   /** Null when the secure storage cannot be read. */
   session: Session | null;

@@ -10,7 +10,7 @@ interface PullPosition {
   syncEpoch: string;
 }
 
-export interface PullProgress {
+interface PullProgress {
   hasChanges: boolean;
   isComplete: boolean;
 }
@@ -51,7 +51,7 @@ export function applyPulledPage(
     if ((position?.cursor ?? null) !== since) {
       return { hasChanges: false, isComplete: false };
     }
-    // The server's database was restored, so the cursor and the records are void.
+    // The server's database was restored, so the cursor and the records are invalid.
     if (position && position.syncEpoch !== page.syncEpoch) {
       discardSyncedRecords(transaction);
       return { hasChanges: true, isComplete: false };

@@ -10,7 +10,7 @@ import {
 import { writeValue } from '../storage/deviceStorage';
 import { getRecordKey, type RecordType } from './changeQueue';
 
-export type ServerRecords = Pick<
+type ServerRecords = Pick<
   PullResponse,
   'categories' | 'templates' | 'favorites' | 'preferences'
 >;

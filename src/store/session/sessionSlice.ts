@@ -6,7 +6,7 @@ export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn' | 'expired';
 
 export type SignOutReason = 'user' | 'deactivation' | 'deletion';
 
-export interface SessionState {
+interface SessionState {
   status: SessionStatus;
   account: Account | null;
   /** Kept after expiry, because the server still answers whether the user is active. */

@@ -84,8 +84,8 @@ function* discardSession(session: Session | null): SagaGenerator<void> {
   }
 }
 
-/** Anyone can send a link, so one that this device did not ask for needs the user's consent. */
-function* obtainConsent(account: Account): SagaGenerator<boolean> {
+/** Anyone can send a link, so one that this device did not ask for needs the user's confirmation. */
+function* confirmAccount(account: Account): SagaGenerator<boolean> {
   const { platform, cache } = yield* getServices();
   const requestedEmail = yield* callWithFallback(
     () => readValue(platform.keyValueStore, 'requestedEmail'),
@@ -150,7 +150,7 @@ function* signInWithToken(token: string): SagaGenerator<boolean> {
       createHttpClient(platform.apiBaseUrl),
       token,
     );
-    if (yield* call(obtainConsent, account)) {
+    if (yield* call(confirmAccount, account)) {
       yield* call(startSession, account, session);
     } else {
       yield* call(discardSession, session);

@@ -12,7 +12,7 @@ import {
   type SignOutReason,
 } from './sessionSlice';
 
-export interface LinkConfirmation {
+interface LinkConfirmation {
   account: Account;
   /** The pending changes of another user, which signing in would discard. */
   lostChangeCount: number;
