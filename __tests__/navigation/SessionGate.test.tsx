@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { sessionExpired } from '../../src/store/session/sessionSlice';
 import {
   findButton,
   pressButton,
+  pressHardwareBack,
   renderApp,
 } from '../screens/support/renderApp';
 
@@ -22,6 +24,27 @@ test('an app launched by the settings URL has Home behind Settings', async () =>
   await pressButton('Back');
 
   expect(await screen.findByText('No templates yet')).toBeOnTheScreen();
+});
+
+test('the Back button pops the open screen', async () => {
+  await renderApp();
+  await pressButton('Settings');
+
+  await pressHardwareBack();
+
+  expect(screen.queryByText('Sign out')).toBeNull();
+});
+
+test('the Back button on Sign-in leaves the hidden stack of an expired session as it is', async () => {
+  const { store } = await renderApp();
+  await pressButton('Settings');
+  await act(async () => store.dispatch(sessionExpired()));
+
+  await pressHardwareBack();
+
+  expect(
+    screen.getByText('Sign out', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test('the recovery screen restarts the app after a render error', async () => {

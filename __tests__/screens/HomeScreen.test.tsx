@@ -68,6 +68,15 @@ test('search lists only the matches of the selected tab', async () => {
   expect(await findButton(/^Refund sent/)).toBeOnTheScreen();
 });
 
+test('a search without matches offers the other library', async () => {
+  await renderApp({ templates: [POLICY] });
+  fireEvent.changeText(screen.getByRole('searchbox'), 'refund');
+
+  await pressButton('Search Company');
+
+  expect(await findButton(/^Refund policy/)).toBeOnTheScreen();
+});
+
 test('the status line counts the changes that wait for a connection', async () => {
   await renderApp({ templates: [{ title: 'Delay notice' }] });
 

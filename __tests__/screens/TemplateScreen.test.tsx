@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   findButton,
   pressButton,
+  pressHardwareBack,
   pressTab,
   renderApp,
 } from './support/renderApp';
@@ -102,6 +103,15 @@ describe('leaving', () => {
     await pressButton('Discard');
 
     expect(await screen.findByText(TEMPLATE.body)).toBeOnTheScreen();
+  });
+
+  test('the Back button asks before it drops an edit', async () => {
+    await openTemplate();
+    enterText('Message', 'Edited');
+
+    await pressHardwareBack();
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a link to Home asks before it drops an edit', async () => {

@@ -1,10 +1,11 @@
 import {
+  DarkTheme,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useIsMotionReduced } from '../components/ui/useIsMotionReduced';
 import { useDeviceSettings } from '../hooks/useDeviceSettings';
 import { AcknowledgementsScreen } from '../screens/AcknowledgementsScreen';
@@ -22,7 +23,7 @@ import type { LinkedRouteName } from './useAppLinks';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
-/** Onboarding lies over Home, so that Back skips it. */
+/** Onboarding is pushed on top of Home, so that Back skips it. */
 const ONBOARDING_STATE = {
   index: 1,
   routes: [{ name: 'Home' }, { name: 'Onboarding' }],
@@ -40,14 +41,6 @@ export function AppStack({ linkedRouteName, onLinkOpened }: Props): ReactNode {
   const { settings, updateSettings } = useDeviceSettings();
   const navigationRef = useNavigationContainerRef<AppRoutes>();
   const [isReady, setIsReady] = useState(false);
-  const navigationTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isDark,
-      colors: { ...DefaultTheme.colors, background: colors.background },
-    }),
-    [colors, isDark],
-  );
 
   useEffect(() => {
     if (isReady && linkedRouteName !== null) {
@@ -59,13 +52,14 @@ export function AppStack({ linkedRouteName, onLinkOpened }: Props): ReactNode {
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={navigationTheme}
+      theme={isDark ? DarkTheme : DefaultTheme}
       initialState={settings.hasSeenOnboarding ? undefined : ONBOARDING_STATE}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
           animation: isMotionReduced ? 'none' : 'slide_from_right',
         }}
       >

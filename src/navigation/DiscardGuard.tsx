@@ -9,56 +9,64 @@ import { ConfirmSheet } from '../components/sheets/ConfirmSheet';
 
 interface Guard {
   onUnsavedChange: (hasUnsavedChanges: boolean) => void;
-  /** Runs `navigate` without the prompt, as after a save. */
-  leaveScreen: (navigate: () => void) => void;
+  /** For use after a save or a deletion. */
+  navigateWithoutPrompt: (navigate: () => void) => void;
 }
 
 interface Props {
   /** For a screen whose result moves on to the next screen, which then guards it. */
-  isOffWhileCovered?: boolean;
+  isDisabledWhenBlurred?: boolean;
   children: (guard: Guard) => ReactNode;
 }
 
 /** Asks before Back, Cancel or a link removes a screen that has unsaved changes. */
 export function DiscardGuard({
-  isOffWhileCovered = false,
+  isDisabledWhenBlurred = false,
   children,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  const isLeaving = useRef(false);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const isPromptSkipped = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeaving.current || (isOffWhileCovered && !navigation.isFocused())) {
+    if (
+      isPromptSkipped.current ||
+      (isDisabledWhenBlurred && !navigation.isFocused())
+    ) {
       navigation.dispatch(action);
     } else {
-      setHeldAction(action);
+      setPendingAction(action);
     }
   });
 
-  function leaveScreen(navigate: () => void): void {
-    isLeaving.current = true;
+  function navigateWithoutPrompt(navigate: () => void): void {
+    isPromptSkipped.current = true;
     navigate();
   }
 
   return (
     <SheetHost
       sheet={
-        heldAction && (
+        pendingAction && (
           <ConfirmSheet
             title="Discard your changes?"
             message="What you entered here has not been saved."
             confirmLabel="Discard"
             cancelLabel="Keep editing"
             isDestructive
-            onConfirm={() => navigation.dispatch(heldAction)}
-            onCancel={() => setHeldAction(null)}
+            onConfirm={() => navigation.dispatch(pendingAction)}
+            onCancel={() => setPendingAction(null)}
           />
         )
       }
     >
-      {children({ onUnsavedChange: setHasUnsavedChanges, leaveScreen })}
+      {children({
+        onUnsavedChange: setHasUnsavedChanges,
+        navigateWithoutPrompt,
+      })}
     </SheetHost>
   );
 }

@@ -34,13 +34,13 @@ export function TemplateRoute({
   const { templateId } = route.params;
   return (
     <DiscardGuard>
-      {({ onUnsavedChange, leaveScreen }) => (
+      {({ onUnsavedChange, navigateWithoutPrompt }) => (
         <TemplateScreen
           key={templateId}
           templateId={templateId}
           onUnsavedChange={onUnsavedChange}
-          onSaved={() => leaveScreen(navigation.goBack)}
-          onDeleted={() => leaveScreen(navigation.goBack)}
+          onSaved={() => navigateWithoutPrompt(navigation.goBack)}
+          onDeleted={() => navigateWithoutPrompt(navigation.goBack)}
           onCopied={copyId => {
             navigation.popTo('Home', { tab: 'personal' });
             navigation.push('Template', { templateId: copyId });
@@ -58,12 +58,14 @@ export function NewTemplateRoute({
 }: RouteProps<'NewTemplate'>): ReactNode {
   return (
     <DiscardGuard>
-      {({ onUnsavedChange, leaveScreen }) => (
+      {({ onUnsavedChange, navigateWithoutPrompt }) => (
         <TemplateEditor
           initialFields={route.params}
           onUnsavedChange={onUnsavedChange}
           onSaved={({ scope }) =>
-            leaveScreen(() => navigation.popTo('Home', { tab: scope }))
+            navigateWithoutPrompt(() =>
+              navigation.popTo('Home', { tab: scope }),
+            )
           }
           onCancel={navigation.goBack}
         />
@@ -77,7 +79,7 @@ export function GeneratorRoute({
   route,
 }: RouteProps<'Generator'>): ReactNode {
   return (
-    <DiscardGuard isOffWhileCovered>
+    <DiscardGuard isDisabledWhenBlurred>
       {({ onUnsavedChange }) => (
         <GeneratorScreen
           onUnsavedChange={onUnsavedChange}

@@ -1,7 +1,14 @@
+import upperFirst from 'lodash/upperFirst';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import { AiRequestButton } from '../components/ai/AiRequestButton';
 import { DraftList } from '../components/ai/DraftList';
 import { useWritingOptions } from '../components/ai/useWritingOptions';
@@ -32,7 +39,7 @@ interface Props {
 
 function suggestTitle(prompt: string): string {
   const [firstLine = ''] = prompt.trim().split('\n');
-  return truncateCodePoints(firstLine, MAX_TITLE_LENGTH).trim();
+  return truncateCodePoints(upperFirst(firstLine), MAX_TITLE_LENGTH).trim();
 }
 
 export function GeneratorScreen({
@@ -42,6 +49,7 @@ export function GeneratorScreen({
 }: Props): ReactNode {
   const ai = useAiDrafts('template');
   const writing = useWritingOptions();
+  const scrollRef = useRef<ScrollView>(null);
   const [prompt, setPrompt] = useState('');
   const [tappedDraft, setTappedDraft] = useState<string>();
   const selectedDraft =
@@ -58,6 +66,15 @@ export function GeneratorScreen({
       ? `${formatCount(ai.drafts.length, 'draft')} ready`
       : null,
   );
+
+  function scrollToDrafts({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void {
+    // A resize for the system keyboard must not scroll the focused prompt away.
+    if (!Keyboard.isVisible()) {
+      scrollRef.current?.scrollTo({ y: layout.y, animated: false });
+    }
+  }
 
   return (
     <ScreenLayout
@@ -79,7 +96,7 @@ export function GeneratorScreen({
       }
       sheet={writing.pickerSheet}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <Card style={styles.form}>
           <TextField
             label="What is the template for?"
@@ -110,7 +127,7 @@ export function GeneratorScreen({
         </Card>
         {ai.isLoading && <LoadingRows label="Writing drafts" rowCount={3} />}
         {hasDrafts && !ai.isLoading && (
-          <View>
+          <View onLayout={scrollToDrafts}>
             <SectionCaption>Choose a draft</SectionCaption>
             <DraftList
               drafts={ai.drafts}

@@ -48,6 +48,7 @@ export function HomeScreen({
           key={tab}
           query={query}
           tab={tab}
+          onChangeTab={onChangeTab}
           onOpenTemplate={onOpenTemplate}
         />
       );

@@ -33,7 +33,7 @@ const STEPS = [
 ];
 
 interface Props {
-  /** True after the first sign-in, where Skip takes the place of Back. */
+  /** True after the first sign-in, where Skip replaces Back. */
   isOnboarding: boolean;
   onClose: () => void;
 }
@@ -96,14 +96,15 @@ export function KeyboardSetupScreen({
         <ListGroup>
           {STEPS.map(({ title, instruction, confirmation }, index) => {
             const isDone = index < doneStepCount;
-            const openState = index === doneStepCount ? 'current' : 'upcoming';
+            const incompleteState =
+              index === doneStepCount ? 'current' : 'upcoming';
             return (
               <SetupStep
                 key={title}
                 number={index + 1}
                 title={title}
                 description={isDone ? confirmation : instruction}
-                state={isDone ? 'done' : openState}
+                state={isDone ? 'done' : incompleteState}
               />
             );
           })}

@@ -15,6 +15,7 @@ export function RecoveryScreen({
       <ScrollContent>
         <StatusView
           icon={TriangleAlert}
+          isError
           title="Something went wrong"
           message="Your saved templates are safe, and the keyboard still works."
         >

@@ -1,9 +1,11 @@
 import MessageSquareReply from 'lucide-react-native/icons/message-square-reply';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
 import { ScreenLayout } from '../components/layout/ScreenLayout';
 import { ScrollContent } from '../components/layout/ScrollContent';
+import { useBackHandler } from '../components/layout/useBackHandler';
+import { useIsWindowShort } from '../components/layout/useIsWindowShort';
 import { EmailForm } from '../components/signIn/EmailForm';
 import { LinkSentView } from '../components/signIn/LinkSentView';
 import { AppText } from '../components/ui/AppText';
@@ -18,18 +20,25 @@ const VERIFYING_TITLE = 'Signing you in…';
 
 export function SignInScreen(): ReactNode {
   const { colors } = useTheme();
-  const { step } = useSignIn();
+  const { step, cancel } = useSignIn();
+  const isWindowShort = useIsWindowShort();
+  // After a session expires, Back would otherwise pop the hidden stack.
+  useBackHandler(() =>
+    step === 'linkSent' ? cancel() : BackHandler.exitApp(),
+  );
   return (
     <ScreenLayout>
       <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.topSpace} />
-        <View style={[styles.logo, { backgroundColor: colors.primary }]}>
-          <Icon icon={MessageSquareReply} size="xl" color="onPrimary" />
-        </View>
+        <View style={styles.topSpacer} />
+        {!isWindowShort && (
+          <View style={[styles.logo, { backgroundColor: colors.primary }]}>
+            <Icon icon={MessageSquareReply} size="xl" color="onPrimary" />
+          </View>
+        )}
         {(step === 'email' || step === 'confirming') && <EmailForm />}
         {step === 'linkSent' && <LinkSentView />}
         {step === 'verifying' && <VerifyingView />}
-        <View style={styles.bottomSpace} />
+        <View style={styles.bottomSpacer} />
         <View style={styles.privacyNote}>
           <Icon icon={ShieldCheck} />
           <AppText size="small" color="foregroundMuted" style={styles.note}>
@@ -61,8 +70,8 @@ function VerifyingView(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, maxWidth: 480, paddingHorizontal: spacing.xxl },
-  topSpace: { flexGrow: 1, maxHeight: 64 },
-  bottomSpace: { flexGrow: 2 },
+  topSpacer: { flexGrow: 1, maxHeight: 64 },
+  bottomSpacer: { flexGrow: 2 },
   logo: {
     width: LOGO_SIZE,
     height: LOGO_SIZE,

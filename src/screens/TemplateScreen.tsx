@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ReadOnlyTemplate } from '../components/editor/ReadOnlyTemplate';
@@ -11,6 +10,7 @@ import { AppBar } from '../components/layout/AppBar';
 import { ScreenLayout } from '../components/layout/ScreenLayout';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { Button } from '../components/ui/Button';
+import { LoadErrorView } from '../components/ui/LoadErrorView';
 import { LoadingRows } from '../components/ui/LoadingRows';
 import { StatusView } from '../components/ui/StatusView';
 import { canEditScope, type Template } from '../domain/records';
@@ -76,7 +76,11 @@ export function TemplateScreen({
     >
       <ScrollContent>
         {template === null && (
-          <StatusView icon={Trash} title="This template has been deleted">
+          <StatusView
+            icon={Trash}
+            title="No longer available"
+            message="This template has been deleted."
+          >
             <Button
               label="Back to templates"
               onPress={editorCallbacks.onCancel}
@@ -85,9 +89,10 @@ export function TemplateScreen({
         )}
         {template === undefined &&
           (hasFailed ? (
-            <StatusView icon={CircleAlert} title="Couldn’t load this template">
-              <Button label="Try again" onPress={retry} />
-            </StatusView>
+            <LoadErrorView
+              title="Couldn’t load this template"
+              onRetry={retry}
+            />
           ) : (
             <LoadingRows label="Loading the template" rowCount={3} />
           ))}

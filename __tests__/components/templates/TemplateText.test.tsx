@@ -8,6 +8,12 @@ test('a placeholder shows as its name, and other braces stay text', () => {
   expect(screen.getByText('Hi name , use {code}')).toBeOnTheScreen();
 });
 
+test('an automatic placeholder shows the label of its chip', () => {
+  render(<TemplateText text="{{me.name}}" />);
+
+  expect(screen.getByText('My name')).toBeOnTheScreen();
+});
+
 test('a highlight after a placeholder marks the matched characters', () => {
   render(
     <TemplateText

@@ -17,3 +17,9 @@ test('a placeholder that spans the limit stays whole', () => {
 
   expect(createPreview(`${start} and more`)).toBe(`${start}…`);
 });
+
+test('the ellipsis replaces a period at the limit', () => {
+  const sentence = 'a'.repeat(79);
+
+  expect(createPreview(`${sentence}. More`)).toBe(`${sentence}…`);
+});

@@ -1,10 +1,19 @@
 import '@shopify/flash-list/jestSetup';
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { Animated } from 'react-native';
+import {
+  act,
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { Animated, DeviceEventEmitter } from 'react-native';
 import { App } from '../../../App';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { createSignedInStore } from '../../support/signedInStore';
+
+// The default of one second can pass during a single render on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 // A running animation would update the toast outside of act().
 jest
@@ -40,4 +49,8 @@ export async function pressButton(name: string | RegExp) {
 
 export async function pressTab(name: string) {
   await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export function pressHardwareBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }

@@ -45,6 +45,7 @@ export function AiRequestButton({
             aria-label="Cancel request"
             variant="neutral"
             onPress={ai.cancelRequest}
+            style={styles.cancelButton}
           />
         )}
       </View>
@@ -55,5 +56,6 @@ export function AiRequestButton({
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  mainButton: { flexGrow: 1, maxWidth: '100%' },
+  mainButton: { flexGrow: 8, maxWidth: '100%' },
+  cancelButton: { flexGrow: 1 },
 });

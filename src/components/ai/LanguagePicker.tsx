@@ -1,6 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { LANGUAGE_OPTIONS } from '../../constants/languages';
+import {
+  LANGUAGE_OPTIONS,
+  type LanguageOption,
+} from '../../constants/languages';
 import { SearchField } from '../forms/SearchField';
 import { PickerSheet } from '../sheets/PickerSheet';
 import { StatusView } from '../ui/StatusView';
@@ -8,22 +11,30 @@ import { filterLanguages } from './filterLanguages';
 
 interface Props {
   value: string;
+  /** Listed above the languages. */
+  leadingOptions?: readonly LanguageOption[];
   onSelect: (language: string) => void;
   onClose: () => void;
 }
 
-export function LanguagePicker(props: Props): ReactNode {
+export function LanguagePicker({
+  leadingOptions = [],
+  ...pickerProps
+}: Props): ReactNode {
   const [query, setQuery] = useState('');
-  const [initialValue] = useState(props.value);
-  const languages = filterLanguages(LANGUAGE_OPTIONS, query);
-  const options = [
-    ...languages.filter(({ value }) => value === initialValue),
-    ...languages.filter(({ value }) => value !== initialValue),
-  ].map(({ value, label, nativeLabel }) => ({
-    value,
-    label,
-    description: nativeLabel === label ? undefined : nativeLabel,
-  }));
+  const [initialValue] = useState(pickerProps.value);
+  const languages = [
+    ...leadingOptions,
+    ...LANGUAGE_OPTIONS.filter(({ value }) => value === initialValue),
+    ...LANGUAGE_OPTIONS.filter(({ value }) => value !== initialValue),
+  ];
+  const options = filterLanguages(languages, query).map(
+    ({ value, label, nativeLabel }) => ({
+      value,
+      label,
+      description: nativeLabel === label ? undefined : nativeLabel,
+    }),
+  );
   return (
     <PickerSheet
       title="Output language"
@@ -36,7 +47,7 @@ export function LanguagePicker(props: Props): ReactNode {
           onChangeText={setQuery}
         />
       }
-      {...props}
+      {...pickerProps}
     >
       {options.length === 0 && (
         <StatusView icon={SearchX} title="No languages found" />

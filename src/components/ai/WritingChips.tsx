@@ -2,17 +2,16 @@ import Globe from 'lucide-react-native/icons/globe';
 import Smile from 'lucide-react-native/icons/smile';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { spacing } from '../../constants/layout';
 import {
   EMOJI_RANGE_OPTIONS,
   getOptionLabel,
   TONE_OPTIONS,
   type EmojiRange,
-  type Option,
   type Tone,
 } from '../../constants/options';
 import { Chip } from '../ui/Chip';
+import { SHORT_LANGUAGE_OPTIONS } from './messageLanguage';
 import { TONE_ICONS } from './toneIcons';
 
 export type WritingOptionName = 'tone' | 'language' | 'emojiRange';
@@ -22,7 +21,6 @@ interface Props {
   language: string;
   /** Without it there is no emoji chip. */
   emojiRange?: EmojiRange;
-  languageOptions?: readonly Option[];
   onOpenPicker: (name: WritingOptionName) => void;
   isDisabled?: boolean;
 }
@@ -31,7 +29,6 @@ export function WritingChips({
   tone,
   language,
   emojiRange,
-  languageOptions = LANGUAGE_OPTIONS,
   onOpenPicker,
   isDisabled,
 }: Props): ReactNode {
@@ -46,7 +43,7 @@ export function WritingChips({
       name: 'language',
       title: 'Language',
       icon: Globe,
-      label: getOptionLabel(languageOptions, language),
+      label: getOptionLabel(SHORT_LANGUAGE_OPTIONS, language),
     },
     {
       name: 'emojiRange',

@@ -3,12 +3,15 @@ import { EMOJI_RANGE_OPTIONS } from '../../constants/options';
 import type { Preferences } from '../../domain/records';
 import { PickerSheet } from '../sheets/PickerSheet';
 import { LanguagePicker } from './LanguagePicker';
+import { MESSAGE_LANGUAGE_OPTION } from './messageLanguage';
 import { TonePicker } from './TonePicker';
 import type { WritingOptionName } from './WritingChips';
 
 interface Props {
   name: WritingOptionName;
   preferences: Preferences;
+  /** Offers the language of the input text. */
+  hasMessageLanguage?: boolean;
   onChange: (changes: Partial<Preferences>) => void;
   onClose: () => void;
 }
@@ -17,6 +20,7 @@ interface Props {
 export function WritingPicker({
   name,
   preferences,
+  hasMessageLanguage = false,
   onChange,
   onClose,
 }: Props): ReactNode {
@@ -33,6 +37,7 @@ export function WritingPicker({
       return (
         <LanguagePicker
           value={preferences.outputLanguage}
+          leadingOptions={hasMessageLanguage ? [MESSAGE_LANGUAGE_OPTION] : []}
           onSelect={outputLanguage => onChange({ outputLanguage })}
           onClose={onClose}
         />

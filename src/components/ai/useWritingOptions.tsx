@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { EmojiRange, Tone } from '../../constants/options';
 import type { Preferences } from '../../domain/records';
 import { usePreferences } from '../../hooks/usePreferences';
+import { MESSAGE_LANGUAGE_OPTION } from './messageLanguage';
 import type { WritingOptionName } from './WritingChips';
 import { WritingPicker } from './WritingPicker';
 
@@ -11,10 +12,17 @@ interface WritingOptions {
   pickerSheet: ReactNode;
 }
 
-/** One screen's AI options. They start from the user's defaults and never change those. */
-export function useWritingOptions(): WritingOptions {
+/**
+ * One screen's AI options. They start from the user's defaults and never change
+ * those. With `hasMessageLanguage`, the language starts as that of the input text.
+ */
+export function useWritingOptions({
+  hasMessageLanguage = false,
+} = {}): WritingOptions {
   const { preferences: defaults } = usePreferences();
-  const [overrides, setOverrides] = useState<Partial<Preferences>>({});
+  const [overrides, setOverrides] = useState<Partial<Preferences>>(
+    hasMessageLanguage ? { outputLanguage: MESSAGE_LANGUAGE_OPTION.value } : {},
+  );
   const [pickerName, setPickerName] = useState<WritingOptionName | null>(null);
   const preferences = { ...defaults, ...overrides };
   return {
@@ -28,6 +36,7 @@ export function useWritingOptions(): WritingOptions {
       <WritingPicker
         name={pickerName}
         preferences={preferences}
+        hasMessageLanguage={hasMessageLanguage}
         onChange={changes => setOverrides({ ...overrides, ...changes })}
         onClose={() => setPickerName(null)}
       />

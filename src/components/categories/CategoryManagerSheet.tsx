@@ -1,7 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Folder from 'lucide-react-native/icons/folder';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { CategoryNode } from '../../domain/categoryTree';
 import type { Scope } from '../../domain/records';
 import type { Result } from '../../domain/result';
@@ -9,8 +8,10 @@ import { useCategoryTree } from '../../hooks/useCategoryTree';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
 import { Sheet } from '../sheets/Sheet';
 import { Button } from '../ui/Button';
+import { LoadErrorView } from '../ui/LoadErrorView';
 import { Notice } from '../ui/Notice';
 import { StatusView } from '../ui/StatusView';
+import { AutoScroller } from './AutoScroller';
 import { CategoryNameForm } from './CategoryNameForm';
 import { EditableCategoryRow } from './EditableCategoryRow';
 import { SCOPE_LABELS } from './labels';
@@ -32,6 +33,10 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
   const [menuCategoryId, setMenuCategoryId] = useState<string | null>(null);
   const [form, setForm] = useState<NameForm | null>(null);
   const [warning, setWarning] = useState<string | null>(null);
+  const [autoScroller] = useState(() => new AutoScroller());
+
+  // Back can close the sheet during a drag.
+  useEffect(() => () => autoScroller.stopScrolling(), [autoScroller]);
 
   function openForm(nextForm: NameForm): void {
     setForm(nextForm);
@@ -51,6 +56,7 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
     return (
       <SortableList
         items={siblings}
+        autoScroller={autoScroller}
         onReorder={categories => reportResult(reorderCategories(categories))}
         renderItem={(category, sortControls) => (
           <>
@@ -64,6 +70,7 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
                 );
                 setWarning(null);
               }}
+              onMenuLayout={menu => autoScroller.scrollIntoView(menu)}
               onAddChild={() => openForm({ type: 'add', parent: category })}
               onRename={() => openForm({ type: 'rename', category })}
               onDelete={() => reportResult(deleteCategory(category))}
@@ -121,6 +128,8 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
       title={`${SCOPE_LABELS[scope]} categories`}
       closeLabel="Done"
       onClose={onClose}
+      scrollViewRef={autoScroller.scrollViewRef}
+      onScroll={autoScroller.handleScroll}
       footer={
         <>
           {warning !== null && <Notice message={warning} severity="warning" />}
@@ -130,15 +139,13 @@ export function CategoryManagerSheet({ scope, onClose }: Props): ReactNode {
     >
       {tree && renderSiblings(tree.roots)}
       {hasFailed && (
-        <StatusView icon={CircleAlert} title="Couldn’t load your categories">
-          <Button label="Try again" onPress={retry} />
-        </StatusView>
+        <LoadErrorView title="Couldn’t load your categories" onRetry={retry} />
       )}
       {tree?.roots.length === 0 && form === null && (
         <StatusView
           icon={Folder}
           title="No categories yet"
-          message="Group your templates, up to three levels deep."
+          message="Categories group your templates, up to three levels deep."
         />
       )}
     </Sheet>

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
 import type { Result } from '../../domain/result';
@@ -8,6 +8,8 @@ import { useAsyncAction } from '../forms/useAsyncAction';
 import { Button } from '../ui/Button';
 
 interface Props {
+  /** For a parent that focuses the input itself. */
+  inputRef?: Ref<TextInput>;
   label: string;
   initialName?: string;
   submitLabel: string;
@@ -16,6 +18,7 @@ interface Props {
 }
 
 export function CategoryNameForm({
+  inputRef,
   label,
   initialName = '',
   submitLabel,
@@ -40,12 +43,13 @@ export function CategoryNameForm({
   return (
     <>
       <TextField
+        ref={inputRef}
         label={label}
         aria-label="Category name"
         value={name}
         lengthLimit={MAX_CATEGORY_NAME_LENGTH}
         errorMessage={errorMessage}
-        autoFocus
+        autoFocus={inputRef === undefined}
         enterKeyHint="done"
         submitBehavior="submit"
         onChangeText={text => {

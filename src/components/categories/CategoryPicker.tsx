@@ -1,5 +1,5 @@
 import Folder from 'lucide-react-native/icons/folder';
-import FolderCog from 'lucide-react-native/icons/folder-cog';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import {
@@ -15,13 +15,13 @@ interface Props {
   roots: CategoryNode[];
   value: string | null;
   onSelect: (categoryId: string | null) => void;
-  onManage: () => void;
+  onCreate: () => void;
   onClose: () => void;
 }
 
 export function CategoryPicker({
   roots,
-  onManage,
+  onCreate,
   ...pickerProps
 }: Props): ReactNode {
   const options = [
@@ -36,7 +36,7 @@ export function CategoryPicker({
   return (
     <PickerSheet title="Category" options={options} {...pickerProps}>
       <Divider />
-      <ListItem icon={FolderCog} label="Manage categories" onPress={onManage} />
+      <ListItem icon={FolderPlus} label="New category" onPress={onCreate} />
     </PickerSheet>
   );
 }

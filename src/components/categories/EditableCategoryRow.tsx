@@ -5,7 +5,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/layout';
@@ -23,6 +23,7 @@ interface Props {
   sortControls: SortControls;
   isMenuOpen: boolean;
   onToggleMenu: () => void;
+  onMenuLayout: (menu: View) => void;
   onAddChild: () => void;
   onRename: () => void;
   onDelete: () => void;
@@ -33,10 +34,12 @@ export function EditableCategoryRow({
   sortControls: { dragGesture, moveUp, moveDown },
   isMenuOpen,
   onToggleMenu,
+  onMenuLayout,
   onAddChild,
   onRename,
   onDelete,
 }: Props): ReactNode {
+  const menuRef = useRef<View>(null);
   return (
     <View>
       <View style={[styles.row, { paddingStart: (level - 1) * spacing.xl }]}>
@@ -72,7 +75,11 @@ export function EditableCategoryRow({
         />
       </View>
       {isMenuOpen && (
-        <View style={styles.menu}>
+        <View
+          ref={menuRef}
+          onLayout={() => menuRef.current && onMenuLayout(menuRef.current)}
+          style={styles.menu}
+        >
           <Chip icon={Pencil} label="Rename" onPress={onRename} />
           <Chip icon={Trash} label="Delete" onPress={onDelete} />
           <IconButton

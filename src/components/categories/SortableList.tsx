@@ -1,8 +1,10 @@
+import clamp from 'lodash/clamp';
 import sum from 'lodash/sum';
 import { useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import type { AutoScroller } from './AutoScroller';
 import { findDropIndex, moveItem } from './reorder';
 import { SortableItem, type Drag } from './SortableItem';
 
@@ -17,14 +19,17 @@ export interface SortControls {
 
 interface Props<Item> {
   items: Item[];
+  /** Attached to the `ScrollView` that contains the list. */
+  autoScroller: AutoScroller;
   renderItem: (item: Item, controls: SortControls) => ReactNode;
   /** Resolves to whether the order was saved. */
   onReorder: (items: Item[]) => Promise<boolean>;
 }
 
-/** A short list whose items, of any height, are reordered by dragging. */
+/** A list whose items, of any height, are reordered by dragging. */
 export function SortableList<Item extends { id: string }>({
   items: savedItems,
+  autoScroller,
   renderItem,
   onReorder,
 }: Props<Item>): ReactNode {
@@ -49,30 +54,41 @@ export function SortableList<Item extends { id: string }>({
     }
   }
 
-  function createDragGesture(id: string, fromIndex: number): PanGesture {
-    const getHeights = (): number[] =>
-      items.map(item => heightsById.get(item.id) ?? 0);
+  function getHeights(): number[] {
+    return items.map(item => heightsById.get(item.id) ?? 0);
+  }
+
+  /** Returns false if `translationY` is past the first or the last item. */
+  function moveDraggedItem(fromIndex: number, translationY: number): boolean {
+    const heights = getHeights();
+    const clampedY = clamp(
+      translationY,
+      -sum(heights.slice(0, fromIndex)),
+      sum(heights.slice(fromIndex + 1)),
+    );
+    drag.set({
+      fromIndex,
+      toIndex: findDropIndex(heights, fromIndex, translationY),
+      height: heights[fromIndex] ?? 0,
+      translationY: clampedY,
+    });
+    return clampedY === translationY;
+  }
+
+  function createDragGesture(fromIndex: number): PanGesture {
     return Gesture.Pan()
-      .withTestId(`drag-${id}`)
       .runOnJS(true)
       .minDistance(0)
-      .onUpdate(event => {
-        const heights = getHeights();
-        const minY = -sum(heights.slice(0, fromIndex));
-        const maxY = sum(heights.slice(fromIndex + 1));
-        drag.set({
-          fromIndex,
-          toIndex: findDropIndex(heights, fromIndex, event.translationY),
-          height: heightsById.get(id) ?? 0,
-          translationY: Math.min(Math.max(event.translationY, minY), maxY),
-        });
-      })
+      .onBegin(() => autoScroller.startDrag())
+      .onUpdate(event =>
+        autoScroller.updateDrag(event, translationY =>
+          moveDraggedItem(fromIndex, translationY),
+        ),
+      )
       .onEnd((event, isSuccessful) => {
-        const toIndex = findDropIndex(
-          getHeights(),
-          fromIndex,
-          event.translationY,
-        );
+        autoScroller.stopScrolling();
+        const translationY = autoScroller.getContentTranslation(event);
+        const toIndex = findDropIndex(getHeights(), fromIndex, translationY);
         if (isSuccessful && toIndex !== fromIndex) {
           void reorderItems(fromIndex, toIndex);
         }
@@ -90,7 +106,7 @@ export function SortableList<Item extends { id: string }>({
           onHeightChange={height => heightsById.set(item.id, height)}
         >
           {renderItem(item, {
-            dragGesture: createDragGesture(item.id, index),
+            dragGesture: createDragGesture(index),
             moveUp:
               index > 0 ? () => reorderItems(index, index - 1) : undefined,
             moveDown:

@@ -10,15 +10,10 @@ import {
 } from '../../domain/placeholders';
 import type { TextRange } from '../../domain/search';
 import { TextField } from '../forms/TextField';
+import { getPlaceholderLabel } from '../templates/placeholderLabels';
 import { Chip } from '../ui/Chip';
 
 const SAMPLE_NAME = 'name';
-const AUTOMATIC_LABELS = {
-  'me.name': 'My name',
-  'me.email': 'My email',
-  'company.name': 'Company',
-  today: 'Today',
-};
 
 interface Props {
   value: string;
@@ -103,8 +98,8 @@ export function BodyField({
         {AUTOMATIC_PLACEHOLDER_NAMES.map(name => (
           <Chip
             key={name}
-            label={AUTOMATIC_LABELS[name]}
-            aria-label={`Insert ${AUTOMATIC_LABELS[name]}`}
+            label={getPlaceholderLabel(name)}
+            aria-label={`Insert ${getPlaceholderLabel(name)}`}
             onPress={() => insertPlaceholder(name, false)}
           />
         ))}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { Template } from '../../domain/records';
 import { useCategoryTree } from '../../hooks/useCategoryTree';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
-import { CategoryManagerSheet } from '../categories/CategoryManagerSheet';
 import { CategoryPicker } from '../categories/CategoryPicker';
+import { NewCategorySheet } from '../categories/NewCategorySheet';
 import { DestructiveActionSheet } from '../sheets/DestructiveActionSheet';
 import { useShowToast } from '../toasts/ToastContext';
 import { ShortcutSheet } from './ShortcutSheet';
@@ -15,7 +15,7 @@ const DELETION_MESSAGES = {
 };
 
 export type EditorSheetName =
-  'category' | 'categoryManager' | 'shortcut' | 'deletion';
+  'category' | 'newCategory' | 'shortcut' | 'deletion';
 
 interface Props {
   name: EditorSheetName;
@@ -45,15 +45,16 @@ export function EditorSheet({
           roots={tree?.roots ?? []}
           value={draft.categoryId}
           onSelect={categoryId => updateDraft({ categoryId })}
-          onManage={() => onChangeSheet('categoryManager')}
+          onCreate={() => onChangeSheet('newCategory')}
           onClose={closeSheet}
         />
       );
-    case 'categoryManager':
+    case 'newCategory':
       return (
-        <CategoryManagerSheet
+        <NewCategorySheet
           scope={draft.scope}
-          onClose={() => onChangeSheet('category')}
+          onCreated={categoryId => updateDraft({ categoryId })}
+          onClose={closeSheet}
         />
       );
     case 'shortcut':

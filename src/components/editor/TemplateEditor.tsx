@@ -35,6 +35,8 @@ import { ImprovementSheet } from './ImprovementSheet';
 import { TemplateActions } from './TemplateActions';
 import { useTemplateForm, type NewTemplateFields } from './useTemplateForm';
 
+const EDIT_TITLES = { personal: 'Edit template', company: 'Company template' };
+
 export interface EditorCallbacks {
   onUnsavedChange: (hasUnsavedChanges: boolean) => void;
   onSaved: (draft: TemplateDraft) => void;
@@ -64,7 +66,7 @@ export function TemplateEditor({
   const { account } = useSession();
   const { data: tree } = useCategoryTree(draft.scope);
   const ai = useAiDrafts('improve');
-  const writing = useWritingOptions();
+  const writing = useWritingOptions({ hasMessageLanguage: true });
   const scrollRef = useRef<ScrollView>(null);
   const [sheetName, setSheetName] = useState<EditorSheetName | null>(null);
   const shortcut = normalizeShortcut(draft.shortcut);
@@ -74,7 +76,7 @@ export function TemplateEditor({
     [hasUnsavedChanges, onUnsavedChange],
   );
 
-  function saveOrRevealErrors(): void {
+  function submitForm(): void {
     form.saveDraft(({ title, body }) => {
       if (title || body) {
         scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -108,13 +110,11 @@ export function TemplateEditor({
     <ScreenLayout
       header={
         <AppBar
-          title={original ? 'Edit template' : 'New template'}
+          title={original ? EDIT_TITLES[original.scope] : 'New template'}
           leading={
             <Button label="Cancel" variant="mutedText" onPress={onCancel} />
           }
-          trailing={
-            <Button label="Save" variant="text" onPress={saveOrRevealErrors} />
-          }
+          trailing={<Button label="Save" variant="text" onPress={submitForm} />}
         />
       }
       sheet={editorSheet ?? writing.pickerSheet ?? improvementSheet}

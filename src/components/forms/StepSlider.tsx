@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -36,7 +37,7 @@ export function StepSlider<Value extends string>({
 
   function getIndexAt(x: number): number {
     const column = Math.floor(x / columnWidth);
-    return Math.min(Math.max(column, 0), options.length - 1);
+    return clamp(column, 0, options.length - 1);
   }
 
   function selectIndex(nextIndex: number): void {

@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/layout';
+import { radii, spacing } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -11,12 +10,13 @@ import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn } from '../layout/contentColumn';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Button } from '../ui/Button';
+import { LoadErrorView } from '../ui/LoadErrorView';
 import { LoadingRows } from '../ui/LoadingRows';
 import { StatusView } from '../ui/StatusView';
 
-const FLOATING_BUTTON_CLEARANCE = 88;
+const FLOATING_BUTTON_INSET = 88;
 /** A row that syncs in above the first one must become visible, not push the list down. */
-const UNANCHORED = { disabled: true };
+const SCROLL_ANCHORING = { disabled: true };
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -47,12 +47,13 @@ export function PagedList<Item>({
     />
   );
 
-  function renderWithoutRows(): ReactNode {
+  function renderEmptyState(): ReactNode {
     if (query.hasFailed) {
       return (
-        <StatusView icon={CircleAlert} title="Couldn’t load your templates">
-          <Button label="Try again" onPress={query.retry} />
-        </StatusView>
+        <LoadErrorView
+          title="Couldn’t load your templates"
+          onRetry={query.retry}
+        />
       );
     }
     if (sync.isFirstSync && (sync.hasFailed || !isOnline)) {
@@ -79,7 +80,7 @@ export function PagedList<Item>({
         refreshControl={refreshControl}
         contentContainerStyle={styles.emptyContent}
       >
-        {renderWithoutRows()}
+        {renderEmptyState()}
       </ScrollContent>
     );
   }
@@ -91,12 +92,14 @@ export function PagedList<Item>({
         onEndReached={query.loadMore}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={UNANCHORED}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.rows}
       />
-      <View style={styles.floatingButton}>{floatingButton}</View>
+      {floatingButton ? (
+        <View style={styles.floatingButton}>{floatingButton}</View>
+      ) : null}
     </View>
   );
 }
@@ -106,7 +109,13 @@ const styles = StyleSheet.create({
   emptyContent: { paddingTop: 0 },
   rows: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: FLOATING_BUTTON_INSET,
   },
-  floatingButton: { position: 'absolute', end: spacing.lg, bottom: spacing.lg },
+  floatingButton: {
+    position: 'absolute',
+    end: spacing.lg,
+    bottom: spacing.lg,
+    borderRadius: radii.pill,
+    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.3)',
+  },
 });

@@ -9,6 +9,9 @@ import type { ColorName } from '../../theme/themes';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../ui/AppText';
 
+/** The line is in a header that does not scroll. */
+const MAX_FONT_SCALE = 1.3;
+
 function useSyncSummary(): { label: string; color: ColorName } {
   const { pendingCount, hasFailed, isFirstSync, isRefreshing } =
     useSyncStatus();
@@ -35,7 +38,12 @@ export function SyncStatusLine(): ReactNode {
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <AppText size="small" color="foregroundMuted" style={styles.text}>
+      <AppText
+        size="small"
+        color="foregroundMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {`${account?.companyName} · ${label}`}
       </AppText>
     </View>

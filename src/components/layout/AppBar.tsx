@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/layout';
-import { AppText } from '../ui/AppText';
+import { AppText, MaxFontScaleContext } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 
@@ -18,7 +18,7 @@ export function AppBar(props: Props): ReactNode {
   // Both sides are equally wide, which centers the title.
   const minWidth = 'leading' in props ? TEXT_BUTTON_WIDTH : MIN_TOUCH_TARGET;
   return (
-    <View>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={styles.bar}>
         <View style={{ minWidth }}>
           {'leading' in props ? (
@@ -36,7 +36,6 @@ export function AppBar(props: Props): ReactNode {
           role="heading"
           size="heading"
           weight="semibold"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {props.title}
@@ -44,7 +43,7 @@ export function AppBar(props: Props): ReactNode {
         <View style={[styles.trailing, { minWidth }]}>{props.trailing}</View>
       </View>
       <Divider />
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

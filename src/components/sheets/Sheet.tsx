@@ -1,15 +1,16 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
-  BackHandler,
   Keyboard,
   ScrollView,
   StyleSheet,
   View,
+  type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/layout';
 import { contentColumn } from '../layout/contentColumn';
+import { useBackHandler } from '../layout/useBackHandler';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
@@ -34,6 +35,8 @@ interface Props {
   footer?: ReactNode;
   /** Keeps the height constant while the content changes. */
   isFullHeight?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children?: ReactNode;
 }
 
@@ -46,6 +49,8 @@ export function Sheet({
   toolbar,
   footer,
   isFullHeight = false,
+  scrollViewRef,
+  onScroll,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
@@ -53,19 +58,11 @@ export function Sheet({
   const [containerHeight, setContainerHeight] = useState<number>();
   const maxHeight =
     containerHeight && containerHeight - insets.top - TOP_GAP - HANDLE_HEIGHT;
+  const closeSheet = (): void => sheetRef.current?.forceClose();
 
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        sheetRef.current?.forceClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(closeSheet);
 
   return (
     <View
@@ -120,15 +117,26 @@ export function Sheet({
                   <Button
                     label={closeLabel}
                     variant="text"
-                    onPress={() => sheetRef.current?.forceClose()}
+                    onPress={closeSheet}
                   />
                 )}
               </View>
               {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
               {closeLabel !== undefined && <Divider />}
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <ScrollView
+                ref={scrollViewRef}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={1}
+                onScroll={onScroll}
+              >
                 {children}
               </ScrollView>
+              {footer && closeLabel !== undefined ? (
+                <View style={styles.footerDivider}>
+                  <Divider />
+                </View>
+              ) : null}
               {footer ? (
                 // It scrolls when it alone is too tall, as above the keyboard in landscape.
                 <ScrollView
@@ -157,8 +165,10 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.sm, paddingEnd: spacing.md },
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // Overlaps the last row's own divider.
+  footerDivider: { marginTop: -StyleSheet.hairlineWidth },
   footer: { flexGrow: 0, flexShrink: 0 },
   footerContent: {
     gap: spacing.sm,

@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useSignIn } from '../../hooks/useSignIn';
 import { TextField } from '../forms/TextField';
@@ -14,6 +15,8 @@ export function EmailForm(): ReactNode {
 
   function requestLink(): void {
     if (!signIn.isSending) {
+      // The system keyboard could cover the error under the field.
+      Keyboard.dismiss();
       signIn.requestLink(email);
     }
   }

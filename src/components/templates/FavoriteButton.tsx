@@ -1,9 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Template } from '../../domain/records';
 import { useLibraryActions } from '../../hooks/useLibraryActions';
-import { ToastContext } from '../toasts/ToastContext';
+import { useShowToast } from '../toasts/ToastContext';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -13,14 +13,13 @@ interface Props {
 
 export function FavoriteButton({ template }: Props): ReactNode {
   const { setFavorite } = useLibraryActions();
-  // Null in the keyboard, which has no toasts: there the star just stays as it was.
-  const showToast = useContext(ToastContext);
+  const showToast = useShowToast();
   const { id, title, isFavorite } = template;
 
   async function toggleFavorite(): Promise<void> {
     const result = await setFavorite(id, !isFavorite);
     if (!result.ok) {
-      showToast?.({ kind: 'error', title: result.message });
+      showToast({ kind: 'error', title: result.message });
     }
   }
 

@@ -1,6 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { Template } from '../../domain/records';
 import type { SearchResult } from '../../domain/search';
@@ -14,11 +14,14 @@ import { FavoriteButton } from './FavoriteButton';
 import { HighlightedText } from './HighlightedText';
 import { TemplateText } from './TemplateText';
 
+/** At the default font scale. */
+const PREVIEW_LINE_COUNT = 2;
+
 interface Props {
   template: Template;
   onPress: (template: Template) => void;
   match?: SearchResult;
-  /** Truncates the title and the preview. Without it both wrap. */
+  /** Truncates the title and the preview. Without it the title wraps. */
   previewLines?: number;
   /** Tree depth, from 0. */
   depth?: number;
@@ -47,6 +50,7 @@ export const TemplateRow = memo(function TemplateRow({
         onPress={() => onPress(template)}
         style={[
           styles.content,
+          !isWrapping && styles.denseContent,
           { paddingStart: spacing.md + depth * spacing.lg },
         ]}
       >
@@ -77,7 +81,11 @@ export const TemplateRow = memo(function TemplateRow({
           highlights={match?.snippetRanges}
           size="small"
           color="foregroundMuted"
-          numberOfLines={previewLines}
+          numberOfLines={
+            previewLines ??
+            Math.ceil(PREVIEW_LINE_COUNT * PixelRatio.getFontScale())
+          }
+          style={styles.preview}
         />
       </Touchable>
       <FavoriteButton template={template} />
@@ -88,12 +96,15 @@ export const TemplateRow = memo(function TemplateRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   content: { flex: 1, gap: 2, justifyContent: 'center', paddingVertical: 10 },
+  denseContent: { paddingVertical: 6 },
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  wrappingLine: { flexWrap: 'wrap' },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 2 },
+  // Keeps a right-to-left preview under its title.
+  preview: { textAlign: 'left' },
   shrinking: { flexShrink: 1 },
   clippedTag: { maxWidth: '40%' },
 });

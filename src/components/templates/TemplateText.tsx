@@ -3,6 +3,7 @@ import { parseSegments } from '../../domain/placeholders';
 import type { TextRange } from '../../domain/search';
 import { AppText } from '../ui/AppText';
 import { HighlightedText } from './HighlightedText';
+import { getPlaceholderLabel } from './placeholderLabels';
 import { PlaceholderTag } from './PlaceholderTag';
 
 interface Props extends Omit<ComponentProps<typeof AppText>, 'children'> {
@@ -21,7 +22,10 @@ export function TemplateText({
   for (const segment of parseSegments(text)) {
     spans.push(
       segment.type === 'placeholder' ? (
-        <PlaceholderTag key={offset} label={segment.name} />
+        <PlaceholderTag
+          key={offset}
+          label={getPlaceholderLabel(segment.name)}
+        />
       ) : (
         <HighlightedText
           key={offset}

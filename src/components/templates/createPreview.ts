@@ -17,5 +17,5 @@ export function createPreview(body: string): string {
     preview +=
       type === 'text' ? truncateCodePoints(text, remainingLength) : text;
   }
-  return preview === line ? line : `${preview.trimEnd()}…`;
+  return preview === line ? line : `${preview.replace(/[ .,]+$/, '')}…`;
 }

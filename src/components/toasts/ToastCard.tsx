@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import type { ToastContent } from './ToastContext';
 
-const ICONS = {
+const ICON_PROPS_BY_KIND = {
   success: { icon: CircleCheck, color: 'primary' },
   info: { icon: Info, color: 'warning' },
   error: { icon: CircleAlert, color: 'error' },
@@ -31,7 +31,7 @@ export function ToastCard({ kind, title, message }: ToastContent): ReactNode {
         },
       ]}
     >
-      <Icon {...ICONS[kind]} />
+      <Icon {...ICON_PROPS_BY_KIND[kind]} />
       <View style={styles.texts}>
         <AppText weight="semibold">{title}</AppText>
         {message !== undefined && <AppText size="small">{message}</AppText>}

@@ -13,7 +13,7 @@ export const ToastContext = createContext<ShowToast | null>(null);
 export function useShowToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (showToast === null) {
-    throw new Error('useShowToast requires a ToastProvider.');
+    throw new Error('useShowToast requires a ToastContext provider.');
   }
   return showToast;
 }

@@ -22,8 +22,8 @@ export const LoadingRows = memo(function LoadingRows({
   return (
     <Card accessible role="progressbar" aria-label={label} aria-busy>
       <Skeleton
-        backgroundColor={colors.controlBackground}
-        highlightColor={colors.divider}
+        backgroundColor={colors.divider}
+        highlightColor={colors.controlBackground}
         isAnimated={!isMotionReduced}
       >
         <View>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useIsWindowShort } from '../layout/useIsWindowShort';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,6 +11,7 @@ interface Props {
   icon: LucideIcon;
   title: string;
   message?: string;
+  isError?: boolean;
   /** Fits a keyboard panel. */
   isCompact?: boolean;
   /** The buttons. */
@@ -21,13 +23,26 @@ export function StatusView({
   icon,
   title,
   message,
+  isError = false,
   isCompact = false,
   children,
 }: Props): ReactNode {
+  const isWindowShort = useIsWindowShort();
   useAnnouncement(title);
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <IconDisc icon={icon} size={isCompact ? 'lg' : 'xl'} />
+    <View
+      style={[
+        styles.container,
+        (isCompact || isWindowShort) && styles.compactContainer,
+      ]}
+    >
+      {!isWindowShort && (
+        <IconDisc
+          icon={icon}
+          size={isCompact ? 'lg' : 'xl'}
+          color={isError ? 'error' : 'primary'}
+        />
+      )}
       <AppText
         role="heading"
         size={isCompact ? 'heading' : 'title'}
@@ -59,10 +74,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     paddingVertical: spacing.xxl,
-    paddingHorizontal: spacing.sm,
   },
   compactContainer: { gap: spacing.xs, paddingVertical: spacing.sm },
-  text: { maxWidth: 300, textAlign: 'center' },
+  text: { maxWidth: 316, paddingHorizontal: spacing.sm, textAlign: 'center' },
   separated: { marginTop: spacing.xs },
   actions: {
     flexDirection: 'row',
