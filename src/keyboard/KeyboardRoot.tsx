@@ -1,5 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { RootProviders } from '../components/RootProviders';
+import {
+  ToastContext,
+  type ToastContent,
+} from '../components/toasts/ToastContext';
 import type { PlatformServices } from '../platform/types';
 import type { AppStore } from '../store/createAppStore';
 import { KeyboardController } from './input/KeyboardController';
@@ -29,5 +33,14 @@ function KeyboardProvider({
   const [keyboard] = useState(() => new KeyboardController(services));
   useEffect(() => keyboard.connect(), [keyboard]);
   useKeyboardSettings(keyboard);
-  return <KeyboardContext value={keyboard}>{children}</KeyboardContext>;
+  // The keyboard has no toasts, so the components that it shares with the app use its status line.
+  const showNotice = useCallback(
+    ({ title }: ToastContent) => keyboard.showNotice(title),
+    [keyboard],
+  );
+  return (
+    <KeyboardContext value={keyboard}>
+      <ToastContext value={showNotice}>{children}</ToastContext>
+    </KeyboardContext>
+  );
 }

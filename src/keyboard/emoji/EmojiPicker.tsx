@@ -96,6 +96,7 @@ export function EmojiPicker({ width }: { width: number }): ReactNode {
           role="tablist"
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
+          style={[styles.tabs, { borderColor: colors.divider }]}
         >
           {CATEGORIES.map(({ name, label, icon }) => {
             const isSelected = name === groupName;
@@ -140,6 +141,10 @@ export function EmojiPicker({ width }: { width: number }): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: {
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
   centered: { alignItems: 'center', justifyContent: 'center' },
   lettersButton: { width: 58 },
   tabDisc: { width: 36, height: 36, borderRadius: radii.pill },

@@ -193,5 +193,5 @@ const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
   character: { fontSize: 22, lineHeight: 28 },
   smallCharacter: { fontSize: 19, lineHeight: 24 },
-  hint: { position: 'absolute', top: 1, right: 4, fontSize: 9, lineHeight: 12 },
+  hint: { position: 'absolute', top: 0, right: 3, fontSize: 9, lineHeight: 12 },
 });

@@ -47,13 +47,14 @@ export const Toolbar = memo(function Toolbar({ width, canUndo }: Props) {
     <View role="toolbar" aria-label="Keyboard actions" style={styles.toolbar}>
       {PANEL_BUTTONS.map(({ name, label, icon }) => {
         const isOpen = name === openPanelName;
+        const hasLabel = isOpen && !isNarrow;
         return (
           <ToolbarButton
             key={name}
-            icon={isOpen ? ChevronLeft : icon}
+            icon={hasLabel ? ChevronLeft : icon}
             label={label}
             isExpanded={isOpen}
-            isLabelVisible={isOpen && !isNarrow}
+            isLabelVisible={hasLabel}
             isDisabled={!isActionAllowed(name, restriction)}
             onPress={() =>
               isOpen ? keyboard.closePanel() : keyboard.openPanel({ name })
