@@ -15,7 +15,7 @@ import { saveTemplate } from '../../src/store/library/templateThunks';
 import { refreshRequested } from '../../src/store/sync/syncSlice';
 import { createSignedInStore, startStore } from './signedInStore';
 
-export function unwrapResult<Value>(result: Result<Value>) {
+function unwrapResult<Value>(result: Result<Value>) {
   if (!result.ok) {
     throw new Error(`Expected a successful result: ${result.message}`);
   }
