@@ -1,12 +1,12 @@
+import { getButton, getTextbox } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 
 test('an email without a membership is refused, and no registration is offered', async ({
-  phone: { app },
+  phone,
 }) => {
-  await app
-    .getByRole('textbox', { name: 'Work email' })
-    .fill('nobody@example.com');
-  await app.getByRole('button', { name: 'Send sign-in link' }).click();
+  const { app } = phone;
+  await getTextbox(phone, 'Work email').fill('nobody@example.com');
+  await getButton(phone, 'Send sign-in link').click();
 
   await expect(
     app.getByText('No company account found for this email'),

@@ -1,3 +1,4 @@
+import { getButton, submitCategoryName } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 
 test('categories nest three levels deep, and no fourth is offered', async ({
@@ -5,26 +6,18 @@ test('categories nest three levels deep, and no fourth is offered', async ({
   company,
 }) => {
   await phone.signIn(company.member);
-  await phone.app.getByRole('button', { name: 'Manage categories' }).click();
-  const sheet = phone.app.getByRole('dialog', { name: 'Personal categories' });
+  await getButton(phone, 'Manage categories').click();
 
   for (const [buttonName, name] of [
     ['Add category', 'A'],
     ['Add subcategory to A', 'B'],
     ['Add subcategory to B', 'C'],
   ]) {
-    await sheet.getByRole('button', { name: buttonName }).click();
-    await phone.app.getByRole('textbox', { name: 'Category name' }).fill(name);
-    await phone.app.getByRole('button', { name: 'Add', exact: true }).click();
-    await expect(
-      sheet.getByRole('button', { name: `Options for ${name}` }),
-    ).toBeVisible();
+    await getButton(phone, buttonName).click();
+    await submitCategoryName(phone, name);
+    await expect(getButton(phone, `Options for ${name}`)).toBeVisible();
   }
 
-  await expect(
-    sheet.getByRole('button', { name: /^Add subcategory/ }),
-  ).toHaveCount(2);
-  await expect(
-    sheet.getByRole('button', { name: 'Add subcategory to C' }),
-  ).toHaveCount(0);
+  await expect(getButton(phone, /^Add subcategory/)).toHaveCount(2);
+  await expect(getButton(phone, 'Add subcategory to C')).toHaveCount(0);
 });

@@ -1,4 +1,11 @@
+import {
+  chooseAppOption,
+  getButton,
+  getRow,
+  getTextbox,
+} from '../support/appActions';
 import { expect, test } from '../support/fixtures';
+import { getListRow, openPanel } from '../support/panelActions';
 
 const BODY = 'Hello,\n\nYour order is running late. Sorry for the wait!';
 
@@ -7,26 +14,22 @@ test.beforeEach(async ({ phone, company, devApi }) => {
     { title: 'Greeting', body: 'Hello!', category: 'A' },
   ]);
   await phone.signIn(company.member);
-  const { app } = phone;
-  await app.getByRole('button', { name: 'New template' }).click();
-  await app.getByRole('textbox', { name: 'Title' }).fill('Delay notice');
-  await app.getByRole('textbox', { name: 'Message' }).fill(BODY);
-  await app.getByRole('button', { name: /^Category/ }).click();
-  await app.getByRole('radio', { name: 'A', exact: true }).click();
-  await app.getByRole('button', { name: 'Save' }).click();
-  await expect(
-    app.getByRole('button', { name: /^Delay notice/ }),
-  ).toBeVisible();
+  await getButton(phone, 'New template').click();
+  await getTextbox(phone, 'Title').fill('Delay notice');
+  await getTextbox(phone, 'Message').fill(BODY);
+  await chooseAppOption(phone, 'Category', /^A$/);
+  await getButton(phone, 'Save').click();
+  await expect(getRow(phone, 'Delay notice')).toBeVisible();
   await phone.page.reload();
 });
 
 test('a new template is under Personal > A after a restart', async ({
-  phone: { app },
+  phone,
 }) => {
-  const template = app.getByRole('button', { name: /^Delay notice/ });
+  const template = getRow(phone, 'Delay notice');
   await expect(template).toBeVisible();
 
-  await app.getByRole('button', { name: 'A, 2 templates' }).click();
+  await getButton(phone, 'A, 2 templates').click();
 
   await expect(template).toBeHidden();
 });
@@ -34,10 +37,9 @@ test('a new template is under Personal > A after a restart', async ({
 test('the keyboard inserts the new template after a restart', async ({
   phone,
 }) => {
-  const field = await phone.focusField();
-  await phone.getKeyboardButton('Templates').click();
+  const field = await openPanel(phone, 'Templates');
   await phone.getKeyboardButton('A, 2 templates').click();
-  await phone.keyboard.getByRole('button', { name: /^Delay notice/ }).click();
+  await getListRow(phone, 'Delay notice').click();
 
   await expect(field).toHaveValue(BODY);
 });

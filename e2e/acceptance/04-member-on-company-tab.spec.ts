@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getRow, openTab } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 
 const TEMPLATE = { title: 'Refund policy', body: 'Returns are free.' };
@@ -12,8 +13,8 @@ test('a member opens a company template read-only', async ({
   await phone.signIn(company.member);
   const { app } = phone;
 
-  await app.getByRole('tab', { name: 'Company' }).click();
-  await app.getByRole('button', { name: /^Refund policy/ }).click();
+  await openTab(phone, 'Company');
+  await getRow(phone, 'Refund policy').click();
 
   await expect(
     app.getByRole('heading', { name: 'Company template' }),

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { openPanel } from '../support/panelActions';
 
 test('a starred template is listed first in the keyboard, under Favorites', async ({
   phone,
@@ -12,8 +13,7 @@ test('a starred template is listed first in the keyboard, under Favorites', asyn
   await phone.signIn(company.member);
 
   await phone.app.getByRole('checkbox', { name: 'Favorite: Welcome' }).click();
-  await phone.focusField();
-  await phone.getKeyboardButton('Templates').click();
+  await openPanel(phone, 'Templates');
 
   await expect(phone.keyboard.getByRole('heading').first()).toHaveText(
     'Favorites',

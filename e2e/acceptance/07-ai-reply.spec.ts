@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { chooseOption, getDrafts, openPanel } from '../support/panelActions';
 
 test('a formal French reply without emoji is generated and inserted', async ({
   phone,
@@ -6,25 +7,19 @@ test('a formal French reply without emoji is generated and inserted', async ({
 }) => {
   await phone.signIn(company.member);
   await phone.setClipboard('Where is my order 4821?');
-  const field = await phone.focusField();
+  const field = await openPanel(phone, 'Reply');
   const { keyboard } = phone;
 
-  await phone.getKeyboardButton('Reply').click();
   await keyboard.getByRole('button', { name: /^Paste into/ }).click();
-  for (const [chipName, optionName] of [
-    [/^Tone/, /^Formal/],
-    [/^Language/, /^French/],
-    [/^Emoji range/, /^None/],
-  ]) {
-    await keyboard.getByRole('button', { name: chipName }).click();
-    await keyboard.getByRole('radio', { name: optionName }).click();
-  }
+  await chooseOption(phone, 'Tone', 'Formal');
+  await chooseOption(phone, 'Language', 'French');
+  await chooseOption(phone, 'Emoji range', 'None');
   await phone.getKeyboardButton('Generate').click();
 
   const drafts = keyboard.getByRole('group', { name: 'Drafts' });
   await expect(drafts).toContainText('Bonjour, nous vous remercions');
   await expect(drafts).not.toContainText(/\p{Extended_Pictographic}/u);
-  const firstDraft = drafts.getByRole('button').first();
+  const firstDraft = getDrafts(phone).first();
   const draftText = await firstDraft.innerText();
   await firstDraft.click();
   await expect(field).toHaveValue(draftText);

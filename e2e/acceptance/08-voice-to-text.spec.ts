@@ -1,11 +1,11 @@
 import { expect, test } from '../support/fixtures';
+import { openPanel, recordSpeech } from '../support/panelActions';
 
 test('a transcript is edited and then inserted', async ({ phone, company }) => {
   await phone.signIn(company.member);
-  const field = await phone.focusField();
+  const field = await openPanel(phone, 'Voice');
 
-  await phone.getKeyboardButton('Voice').click();
-  await phone.getKeyboardButton('Record').click({ delay: 1500 });
+  await recordSpeech(phone);
   await expect(phone.keyboard.getByLabel('Transcript')).toContainText(
     'See you tomorrow',
   );

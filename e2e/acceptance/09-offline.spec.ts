@@ -1,3 +1,4 @@
+import { editMessage } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 
 test('the Reply panel needs a connection', async ({ phone, company }) => {
@@ -28,9 +29,7 @@ test('an offline edit is pending, and syncs after reconnecting', async ({
   const { app } = phone;
   const pendingMark = app.getByRole('img', { name: 'Waiting to sync' });
 
-  await app.getByRole('button', { name: /^Greeting/ }).click();
-  await app.getByRole('textbox', { name: 'Message' }).fill('Good morning!');
-  await app.getByRole('button', { name: 'Save' }).click();
+  await editMessage(phone, 'Greeting', 'Good morning!');
   await expect(pendingMark).toBeVisible();
   await phone.setOffline(false);
 

@@ -1,12 +1,14 @@
-import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
 import {
   closeSheet,
-  dragBy,
   getButton,
+  getRow,
   getTextbox,
+  submitCategoryName,
   waitForSheet,
-} from './appActions';
+} from '../support/appActions';
+import { expect, test } from '../support/fixtures';
+import { dragBy, getCenter, startDrag } from '../support/pageActions';
+import type { Phone } from '../support/Phone';
 
 const ROW_HEIGHT = 49;
 const SHEET_BOTTOM_PADDING = 16;
@@ -63,11 +65,46 @@ test('a drag past the last sibling keeps the category in its parent', async ({
     .toEqual(['Orders', 'Returns', 'Shipping', 'Billing']);
 });
 
+test.describe('in a list longer than the sheet', () => {
+  test.beforeEach(async ({ phone, company, devApi }) => {
+    const templates = Array.from({ length: 25 }, (_, index) => ({
+      title: 'Reply',
+      body: 'Text',
+      category: `Topic ${index}`,
+    }));
+    await devApi.createTemplates(company.member, 'personal', templates);
+    await phone.page.reload();
+    await expect(getRow(phone, 'Topic 0')).toBeVisible();
+    await openManager(phone);
+  });
+
+  test('a drag to the bottom edge scrolls', async ({ phone }) => {
+    const handle = phone.app.getByTestId('Drag Orders');
+    const start = await getCenter(handle);
+    const end = await getCenter(getButton(phone, 'Add category'));
+
+    await startDrag(handle, 0, end.y - start.y);
+    await expect(getButton(phone, 'Options for Topic 24')).toBeInViewport({
+      ratio: 1,
+    });
+    await phone.page.mouse.up();
+
+    await expect
+      .poll(async () => (await listCategoryNames(phone)).slice(-3))
+      .toEqual(['Orders', 'Shipping', 'Returns']);
+  });
+
+  test('the menu of the last row scrolls into view', async ({ phone }) => {
+    await getButton(phone, 'Options for Topic 24').click();
+
+    await expect(getButton(phone, 'Rename')).toBeInViewport({ ratio: 0.99 });
+  });
+});
+
 test('a renamed category has its new name on Home', async ({ phone }) => {
   await getButton(phone, 'Options for Billing').click();
   await getButton(phone, 'Rename').click();
-  await getTextbox(phone, 'Category name').fill('Invoices');
-  await getButton(phone, 'Save').click();
+  await submitCategoryName(phone, 'Invoices', 'Save');
   await getButton(phone, 'Done').click();
 
   await expect(getButton(phone, 'Invoices, 1 template')).toBeVisible();

@@ -1,11 +1,14 @@
-import { expect, test } from '../support/fixtures';
 import {
+  chooseAppOption,
   closeSheet,
+  editMessage,
   getButton,
   getRow,
   getTextbox,
+  submitCategoryName,
   waitForSheet,
-} from './appActions';
+} from '../support/appActions';
+import { expect, test } from '../support/fixtures';
 
 const BODY = 'Your order is late.';
 
@@ -51,16 +54,13 @@ test('a shortcut shows on Home and survives a restart', async ({ phone }) => {
   await expect(getRow(phone, 'Delay notice')).toContainText('/delay');
 });
 
-test('a category made from the editor can be picked at once', async ({
+test('a category made from the editor is selected at once', async ({
   phone,
 }) => {
   await getRow(phone, 'Category').click();
-  await getButton(phone, 'Manage categories').click();
-  await getButton(phone, 'Add category').click();
-  await getTextbox(phone, 'Category name').fill('Orders');
-  await getButton(phone, 'Add').click();
-  await getButton(phone, 'Done').click();
-  await phone.app.getByRole('radio', { name: 'Orders' }).click();
+  await getButton(phone, 'New category').click();
+  await expect(getTextbox(phone, 'Category name')).toBeFocused();
+  await submitCategoryName(phone, 'Orders');
   await getButton(phone, 'Save').click();
 
   await expect(getButton(phone, 'Orders, 1 template')).toBeVisible();
@@ -73,9 +73,7 @@ test('an edit from another device leaves the open form as it is', async ({
 }) => {
   await getTextbox(phone, 'Message').fill('Typed here');
   await secondPhone.signIn(company.member);
-  await getRow(secondPhone, 'Delay notice').click();
-  await getTextbox(secondPhone, 'Message').fill('Typed elsewhere');
-  await getButton(secondPhone, 'Save').click();
+  await editMessage(secondPhone, 'Delay notice', 'Typed elsewhere');
 
   await expect(phone.app.getByText('changed since you opened')).toBeVisible();
   await expect(getTextbox(phone, 'Message')).toHaveValue('Typed here');
@@ -109,4 +107,23 @@ test('Replace puts the improved text in the form', async ({ phone }) => {
   await getButton(phone, 'Replace').click();
 
   await expect(getTextbox(phone, 'Message')).toHaveValue(drafts[0]);
+});
+
+test('Improve with AI keeps the language of the message by default', async ({
+  phone,
+}) => {
+  const request = phone.page.waitForRequest('**/ai/improve');
+
+  await getButton(phone, 'Improve with AI').click();
+
+  expect((await request).postDataJSON().language).toBe('auto');
+});
+
+test('Improve with AI writes in a chosen language', async ({ phone }) => {
+  await chooseAppOption(phone, 'Language:', 'French');
+  const request = phone.page.waitForRequest('**/ai/improve');
+
+  await getButton(phone, 'Improve with AI').click();
+
+  expect((await request).postDataJSON().language).toBe('fr');
 });

@@ -1,5 +1,12 @@
+import {
+  chooseAppOption,
+  getButton,
+  getRow,
+  getTextbox,
+  openTab,
+} from '../support/appActions';
 import { expect, test } from '../support/fixtures';
-import { getButton, getRow, getTextbox, openTab } from './appActions';
+import { setFullscreen, suspendRequests } from '../support/pageActions';
 
 const PROMPT = 'Overdue invoice';
 
@@ -12,14 +19,9 @@ test.beforeEach(async ({ phone, company }) => {
 test('the request carries the chosen tone, language and emoji range', async ({
   phone,
 }) => {
-  for (const [chip, option] of [
-    ['Tone', 'Formal'],
-    ['Language', 'French'],
-    ['Emoji range', 'None'],
-  ]) {
-    await getRow(phone, `${chip}:`).click();
-    await phone.app.getByRole('radio', { name: option }).click();
-  }
+  await chooseAppOption(phone, 'Tone:', 'Formal');
+  await chooseAppOption(phone, 'Language:', 'French');
+  await chooseAppOption(phone, 'Emoji range:', 'None');
   const request = phone.page.waitForRequest('**/ai/template');
 
   await getButton(phone, 'Generate').click();
@@ -53,11 +55,8 @@ test('a manager saves the chosen draft to the company with the source ai', async
   await expect(getRow(phone, PROMPT)).toBeVisible();
 });
 
-test('cancelling a slow request keeps the prompt', async ({
-  phone,
-  devApi,
-}) => {
-  await devApi.setAiMode('slow');
+test('cancelling a slow request keeps the prompt', async ({ phone }) => {
+  await suspendRequests(phone, '**/ai/template');
   await getButton(phone, 'Generate').click();
 
   await getButton(phone, 'Cancel request').click();
@@ -66,4 +65,15 @@ test('cancelling a slow request keeps the prompt', async ({
   await expect(getTextbox(phone, 'What is the template for?')).toHaveValue(
     PROMPT,
   );
+});
+
+test('in landscape, the drafts scroll into view', async ({ phone }) => {
+  await setFullscreen(phone.app, true);
+  await phone.page.setViewportSize({ width: 760, height: 372 });
+
+  await getButton(phone, 'Generate').click();
+
+  await expect(phone.app.getByRole('radio').first()).toBeInViewport({
+    ratio: 0.99,
+  });
 });

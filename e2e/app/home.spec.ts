@@ -1,14 +1,6 @@
+import { getButton, getRow } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-import { getButton, getRow } from './appActions';
-
-async function scrollToRow(phone: Phone, title: string) {
-  await getRow(phone, 'Reply 002').hover();
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 5000);
-    await expect(getRow(phone, title)).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
-}
+import { scrollToRow } from '../support/pageActions';
 
 test.beforeEach(async ({ phone, company, devApi }) => {
   const templates = Array.from({ length: 300 }, (_, index) => ({
@@ -22,7 +14,7 @@ test.beforeEach(async ({ phone, company, devApi }) => {
 test('a long list loads to its end while only the visible rows are mounted', async ({
   phone,
 }) => {
-  await scrollToRow(phone, 'Reply 299');
+  await scrollToRow(getRow(phone, 'Reply 002'), getRow(phone, 'Reply 299'));
 
   expect(await phone.app.getByRole('checkbox').count()).toBeLessThan(60);
 });
@@ -30,7 +22,7 @@ test('a long list loads to its end while only the visible rows are mounted', asy
 test('the list keeps its position while a template is open', async ({
   phone,
 }) => {
-  await scrollToRow(phone, 'Reply 299');
+  await scrollToRow(getRow(phone, 'Reply 002'), getRow(phone, 'Reply 299'));
   await getRow(phone, 'Reply 299').click();
 
   await getButton(phone, 'Cancel').click();

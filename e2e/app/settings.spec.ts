@@ -1,5 +1,6 @@
+import { getButton, getRow, getTextbox } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
-import { dragBy, getButton, getRow, getTextbox } from './appActions';
+import { dragBy } from '../support/pageActions';
 
 test.beforeEach(async ({ phone, company }) => {
   await phone.signIn(company.member);

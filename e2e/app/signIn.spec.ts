@@ -1,5 +1,11 @@
+import {
+  getButton,
+  getRow,
+  getTextbox,
+  pressBack,
+  waitForSheet,
+} from '../support/appActions';
 import { expect, test } from '../support/fixtures';
-import { getButton, getRow, getTextbox, waitForSheet } from './appActions';
 
 test('a used link is refused', async ({ phone, secondPhone, company }) => {
   const link = await secondPhone.requestSignInLink(company.member);
@@ -27,6 +33,18 @@ test('Use another email returns to the form', async ({ phone, company }) => {
   await phone.requestSignInLink(company.member);
 
   await getButton(phone, 'Use another email').click();
+
+  await expect(getTextbox(phone, 'Work email')).toBeEditable();
+});
+
+test('Back on Check your email returns to the form', async ({
+  phone,
+  company,
+}) => {
+  await phone.requestSignInLink(company.member);
+  await expect(phone.app.getByText('Check your email')).toBeVisible();
+
+  await pressBack(phone);
 
   await expect(getTextbox(phone, 'Work email')).toBeEditable();
 });

@@ -1,5 +1,8 @@
 import { expect, test } from '../support/fixtures';
-import { chooseKeyboardLanguage, waitForDictionary } from './typingActions';
+import {
+  chooseKeyboardLanguage,
+  waitForDictionary,
+} from '../support/typingActions';
 
 test.beforeEach(async ({ phone, company }) => {
   await phone.signIn(company.member);

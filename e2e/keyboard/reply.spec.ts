@@ -1,11 +1,12 @@
 import { expect, test } from '../support/fixtures';
+import { suspendRequests } from '../support/pageActions';
 import {
   chooseOption,
   getDrafts,
   getPanelInput,
   openPanel,
   pasteText,
-} from './panelActions';
+} from '../support/panelActions';
 
 test.use({ isSeeded: true });
 
@@ -101,7 +102,7 @@ test('times out after 20 seconds without an answer and keeps the message', async
   company,
 }) => {
   await phone.signIn(company.member);
-  await phone.page.route('**/ai/reply', () => {});
+  await suspendRequests(phone, '**/ai/reply');
   await openPanel(phone, 'Reply');
 
   await pasteText(phone, 'Where is my order?');

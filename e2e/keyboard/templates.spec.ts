@@ -1,10 +1,11 @@
 import { expect, test } from '../support/fixtures';
+import { scrollToRow } from '../support/pageActions';
 import {
   getListRow,
   getPanelInput,
   openPanel,
   typeShortcut,
-} from './panelActions';
+} from '../support/panelActions';
 
 test.use({ isSeeded: true });
 
@@ -16,7 +17,6 @@ test('inserts a 200-character template by its shortcut', async ({
   const body = 'We will ship a replacement today.\n\n- Keep the box\n'.repeat(
     4,
   );
-  expect(body).toHaveLength(200);
   await devApi.createTemplates(company.manager, 'company', [
     { title: 'Replacement', body, shortcut: 'swap' },
   ]);
@@ -81,6 +81,23 @@ test('searches with the keys, ignoring accents, and leaves the field alone', asy
   await expect(field).toHaveValue('');
 });
 
+test('shows a notice when a star cannot be saved', async ({
+  phone,
+  company,
+}) => {
+  await phone.signIn(company.member);
+  await openPanel(phone, 'Templates');
+  await getListRow(phone, 'Greetings').click();
+  await phone.page.evaluate(() => {
+    window.services.database.executeBatch = () =>
+      Promise.reject(new Error('disk full'));
+  });
+
+  await phone.keyboard.getByLabel('Favorite: Anything else').click();
+
+  await expect(phone.keyboard.getByRole('status')).toContainText('Couldn’t');
+});
+
 test('keeps a recently used template across a restart', async ({
   phone,
   company,
@@ -118,11 +135,10 @@ test('draws only the first rows of a long category and loads more on scroll', as
   await openPanel(phone, 'Templates');
 
   await getListRow(phone, 'Archive').click();
-  await getListRow(phone, 'Reply 100').hover();
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 3000);
-    await expect(getListRow(phone, 'Reply 399')).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  await scrollToRow(
+    getListRow(phone, 'Reply 100'),
+    getListRow(phone, 'Reply 399'),
+  );
 
   expect(await getListRow(phone, 'Reply').count()).toBeLessThan(150);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { chooseOption, openPanel, pasteText } from './panelActions';
+import { chooseOption, openPanel, pasteText } from '../support/panelActions';
 
 test.beforeEach(({ phone, company }) => phone.signIn(company.member));
 

@@ -1,11 +1,11 @@
 import { expect, test } from '../support/fixtures';
-import { getPanelInput, openPanel, pasteText } from './panelActions';
+import { getCenter, pauseClock, setFullscreen } from '../support/pageActions';
+import { getPanelInput, openPanel, pasteText } from '../support/panelActions';
 import {
   chooseKeyboardLanguage,
-  getKeyCenter,
   holdKey,
   waitForDictionary,
-} from './typingActions';
+} from '../support/typingActions';
 
 test('a signed-out user types a sentence and sends it', async ({ phone }) => {
   const field = await phone.focusField();
@@ -16,14 +16,15 @@ test('a signed-out user types a sentence and sends it', async ({ phone }) => {
 
   await phone.tapKey('Send');
   await expect(field).toHaveValue('');
-  await expect(phone.keyboard.getByLabel('A', { exact: true })).toBeVisible();
+  await expect(phone.getKey('A')).toBeVisible();
 });
 
 test('two thumbs overlap without dropping a letter', async ({ phone }) => {
   const field = await phone.focusField('Website');
+  await pauseClock(phone);
   const session = await phone.page.context().newCDPSession(phone.page);
-  const first = { id: 0, ...(await getKeyCenter(phone, 'h')) };
-  const second = { id: 1, ...(await getKeyCenter(phone, 'i')) };
+  const first = { id: 0, ...(await getCenter(phone.getKey('h'))) };
+  const second = { id: 1, ...(await getCenter(phone.getKey('i'))) };
   for (const [type, touchPoints] of [
     ['touchStart', [first]],
     ['touchStart', [first, second]],
@@ -53,6 +54,7 @@ test('a long press and a slide type an accent', async ({ phone }) => {
 test('a slide on the space bar moves the cursor', async ({ phone }) => {
   const field = await phone.focusField();
   await phone.typeText('wrd');
+  await pauseClock(phone);
   const { x, y } = await holdKey(phone, 'Space');
   await phone.page.mouse.move(x - 38, y, { steps: 4 });
   await phone.page.mouse.up();
@@ -149,9 +151,7 @@ for (const buttonName of ['Paste', 'Translate']) {
     await phone.signIn(company.member);
     await phone.focusField();
     await phone.setClipboard('NW-4821');
-    await phone.messagingApp.evaluate(frame =>
-      frame.classList.add('fullscreen'),
-    );
+    await setFullscreen(phone.messagingApp, true);
     await phone.page.setViewportSize({ width: 320, height: 600 });
     await phone.getKeyboardButton(buttonName).click();
 

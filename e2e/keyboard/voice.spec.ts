@@ -4,7 +4,7 @@ import {
   holdRecordButton,
   openPanel,
   recordSpeech,
-} from './panelActions';
+} from '../support/panelActions';
 
 test('sliding away cancels the recording and uploads nothing', async ({
   phone,

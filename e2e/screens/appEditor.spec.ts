@@ -3,12 +3,12 @@ import {
   getButton,
   getRow,
   getTextbox,
-  holdRequests,
   openTab,
   waitForSheet,
-} from '../app/appActions';
+} from '../support/appActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { suspendRequests } from '../support/pageActions';
 import type { Phone } from '../support/Phone';
 
 test.use({ isSeeded: true });
@@ -35,6 +35,12 @@ test('new template', async ({ phone, company }) => {
   await expect(phone.app.getByText('Enter a title')).toBeVisible();
   await captureScreen(phone.app, 'editor-invalid');
 
+  await getRow(phone, 'Category').click();
+  await getButton(phone, 'New category').click();
+  await waitForSheet(phone, 'New category');
+  await captureScreen(phone.app, 'editor-new-category');
+  await closeSheet(phone);
+
   await getTextbox(phone, 'Title').fill('Delay notice');
   await getButton(phone, 'Cancel').click();
   await waitForSheet(phone, 'Discard your changes?');
@@ -50,6 +56,7 @@ test('editor and its sheets', async ({ phone, company }) => {
   for (const [button, title, name] of [
     ['Category', 'Category', 'editor-category'],
     ['Shortcut', 'Shortcut', 'editor-shortcut'],
+    ['Language:', 'Output language', 'editor-language'],
     ['Improve with AI', 'Improved message', 'editor-improvement'],
     ['Delete template', 'Delete this template?', 'editor-delete'],
   ]) {
@@ -70,12 +77,12 @@ test('generator', async ({ phone, company, devApi }) => {
     'Remind a customer that their invoice is a week overdue',
   );
   await devApi.setAiMode('refusal');
-  const release = await holdRequests(phone, '**/ai/template');
+  const resumeRequests = await suspendRequests(phone, '**/ai/template');
   await getButton(phone, 'Generate').click();
   await expect(getButton(phone, 'Cancel request')).toBeVisible();
   await captureScreen(app, 'generator-loading');
 
-  release();
+  resumeRequests();
   await expect(app.getByText('Request not allowed')).toBeVisible();
   await captureScreen(app, 'generator-refused');
 
@@ -87,6 +94,23 @@ test('generator', async ({ phone, company, devApi }) => {
   await phone.setOffline(true);
   await expect(app.getByText('Needs connection')).toBeVisible();
   await captureScreen(app, 'generator-offline');
+});
+
+test('template changed elsewhere while it is open', async ({
+  phone,
+  secondPhone,
+  company,
+}) => {
+  for (const device of [phone, secondPhone]) {
+    await device.signIn(company.manager);
+    await openLateParcel(device);
+  }
+
+  await getTextbox(secondPhone, 'Message').fill('Your parcel is late.');
+  await getButton(secondPhone, 'Save').click();
+
+  await expect(phone.app.getByText('changed since you opened')).toBeVisible();
+  await captureScreen(phone.app, 'editor-changed');
 });
 
 test('template deleted elsewhere while it is open', async ({

@@ -1,17 +1,21 @@
 import {
+  editMessage,
   getButton,
   getRow,
-  getTextbox,
-  holdRequests,
   openTab,
+  submitCategoryName,
   waitForSheet,
-} from '../app/appActions';
+} from '../support/appActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { failCacheReads, suspendRequests } from '../support/pageActions';
+
+const SYNC_URL = /\/sync(\?|$)/;
+const REFUND_POLICY = { title: 'Refund policy', body: 'Returns take 30 days.' };
 
 test('home before the first sync', async ({ phone, company }) => {
   const { app } = phone;
-  await holdRequests(phone, /\/sync(\?|$)/);
+  await suspendRequests(phone, SYNC_URL);
   await phone.openLink(await phone.requestSignInLink(company.member));
   await getButton(phone, 'Skip').click();
   await expect(app.getByRole('progressbar')).toBeVisible();
@@ -95,9 +99,7 @@ test.describe('sample library', () => {
 
   test('pending change', async ({ phone }) => {
     await phone.setOffline(true);
-    await getRow(phone, 'Ask for feedback').click();
-    await getTextbox(phone, 'Message').fill('How did we do, {{name}}?');
-    await getButton(phone, 'Save').click();
+    await editMessage(phone, 'Ask for feedback', 'How did we do, {{name}}?');
     await expect(phone.app.getByText('1 change waiting')).toBeVisible();
     await captureScreen(phone.app, 'home-pending');
   });
@@ -114,29 +116,50 @@ test.describe('sample library', () => {
     await captureScreen(app, 'categories-not-empty');
 
     await getButton(phone, 'Add subcategory to Orders').click();
-    await getTextbox(phone, 'Category name').fill('shipping');
-    await getButton(phone, 'Add').click();
+    await submitCategoryName(phone, 'shipping');
     await expect(app.getByText('already here')).toBeVisible();
     await captureScreen(app, 'categories-duplicate-name');
   });
 });
 
-test('conflict toast', async ({ phone, company, devApi }) => {
-  await devApi.createTemplates(company.manager, 'company', [
-    { title: 'Refund policy', body: 'Returns take 30 days.' },
-  ]);
-  await phone.signIn(company.manager);
+test('conflict toast', async ({ phone, secondPhone, company, devApi }) => {
+  await devApi.createTemplates(company.manager, 'company', [REFUND_POLICY]);
+  for (const device of [phone, secondPhone]) {
+    await device.signIn(company.manager);
+    await openTab(device, 'Company');
+  }
   await phone.setOffline(true);
-  await openTab(phone, 'Company');
-  await getRow(phone, 'Refund policy').click();
-  await getTextbox(phone, 'Message').fill('Returns take 14 days.');
-  await getButton(phone, 'Save').click();
-  await devApi.setRole(company.manager, 'member');
+  await editMessage(phone, 'Refund policy', 'Returns take 14 days.');
+  await editMessage(secondPhone, 'Refund policy', 'Returns take 60 days.');
+  await expect(secondPhone.app.getByText('take 60 days')).toBeVisible();
+  await secondPhone.waitUntilSynced();
 
   await phone.setOffline(false);
 
   await expect(phone.app.getByRole('status')).toContainText('Refund policy');
   await captureScreen(phone.app, 'home-conflict');
+});
+
+test('failed sync', async ({ phone, company }) => {
+  await phone.signIn(company.member);
+  await phone.page.route(SYNC_URL, route => route.fulfill({ status: 500 }));
+  await phone.page.reload();
+  await expect(phone.app.getByText('Can’t sync')).toBeVisible();
+  await captureScreen(phone.app, 'home-sync-failed');
+});
+
+test('rejected change toast', async ({ phone, company, devApi }) => {
+  await devApi.createTemplates(company.manager, 'company', [REFUND_POLICY]);
+  await phone.signIn(company.manager);
+  await phone.setOffline(true);
+  await openTab(phone, 'Company');
+  await editMessage(phone, 'Refund policy', 'Returns take 14 days.');
+  await devApi.setRole(company.manager, 'member');
+
+  await phone.setOffline(false);
+
+  await expect(phone.app.getByRole('status')).toContainText('Refund policy');
+  await captureScreen(phone.app, 'home-change-rejected');
 });
 
 test('recovery screen', async ({ phone, company }) => {
@@ -155,10 +178,7 @@ test('recovery screen', async ({ phone, company }) => {
 
 test('unreadable cache', async ({ phone, company }) => {
   await phone.signIn(company.member);
-  await phone.page.evaluate(() => {
-    window.services.database.query = () =>
-      Promise.reject(new Error('disk I/O error'));
-  });
+  await failCacheReads(phone);
 
   await openTab(phone, 'Company');
 

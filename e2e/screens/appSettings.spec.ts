@@ -1,4 +1,9 @@
-import { closeSheet, getButton, getRow, waitForSheet } from '../app/appActions';
+import {
+  closeSheet,
+  getButton,
+  getRow,
+  waitForSheet,
+} from '../support/appActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 

@@ -1,11 +1,7 @@
-import {
-  getButton,
-  getTextbox,
-  holdRequests,
-  waitForSheet,
-} from '../app/appActions';
+import { getButton, getTextbox, waitForSheet } from '../support/appActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { suspendRequests } from '../support/pageActions';
 
 test('sign-in form and its errors', async ({ phone }) => {
   const { app } = phone;
@@ -13,11 +9,11 @@ test('sign-in form and its errors', async ({ phone }) => {
   await captureScreen(app, 'sign-in');
 
   await getTextbox(phone, 'Work email').fill('sam@example.com');
-  const release = await holdRequests(phone, '**/auth/link');
+  const resumeRequests = await suspendRequests(phone, '**/auth/link');
   await getButton(phone, 'Send sign-in link').click();
   await captureScreen(app, 'sign-in-sending');
 
-  release();
+  resumeRequests();
   await expect(app.getByText('No company account found')).toBeVisible();
   await captureScreen(app, 'sign-in-no-account');
 });
@@ -28,12 +24,12 @@ test('sign-in link', async ({ phone, company }) => {
   await expect(app.getByText('Check your email')).toBeVisible();
   await captureScreen(app, 'sign-in-link-sent');
 
-  const release = await holdRequests(phone, '**/auth/verify');
+  const resumeRequests = await suspendRequests(phone, '**/auth/verify');
   await phone.openLink('replydeck://sign-in?token=unknown');
   await expect(app.getByText('Signing you in…')).toBeVisible();
   await captureScreen(app, 'sign-in-verifying');
 
-  release();
+  resumeRequests();
   await expect(app.getByRole('alert')).toBeVisible();
   await captureScreen(app, 'sign-in-link-expired');
 });
@@ -50,6 +46,13 @@ test('expired session', async ({ phone, company, devApi }) => {
   await phone.page.reload();
   await expect(phone.app.getByText('session has expired')).toBeVisible();
   await captureScreen(phone.app, 'sign-in-session-expired');
+});
+
+test('deactivated user', async ({ phone, company, devApi }) => {
+  await phone.signIn(company.member);
+  await devApi.deactivateUser(company.member);
+  await expect(getTextbox(phone, 'Work email')).toBeVisible();
+  await captureScreen(phone.app, 'sign-in-deactivated');
 });
 
 test('onboarding', async ({ phone, company }) => {

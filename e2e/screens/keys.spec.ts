@@ -1,46 +1,34 @@
-import { typeShortcut } from '../keyboard/panelActions';
+import { captureScreen, captureSingleVariant } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { setFullscreen } from '../support/pageActions';
+import { typeShortcut } from '../support/panelActions';
 import {
   chooseKeyboardLanguage,
   holdKey,
   waitForDictionary,
-} from '../keyboard/typingActions';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
+} from '../support/typingActions';
 
 test.use({ isSeeded: true });
-
-/** Saves the state as it is. `captureScreen` resizes the keys, which cancels a held touch. */
-async function saveScreenshot(phone: Phone, name: string) {
-  if (test.info().project.name === 'screenshots') {
-    const path = `build/screenshots/${name}.png`;
-    await phone.messagingApp.screenshot({ path });
-  }
-}
 
 test('popups', async ({ phone }) => {
   await phone.focusField();
   await holdKey(phone, 'O');
   await expect(phone.keyboard.getByTestId('key-alternates')).toBeVisible();
-  await saveScreenshot(phone, 'keys-alternates');
+  await captureSingleVariant(phone.messagingApp, 'keys-alternates');
   await phone.page.mouse.up();
 
   await holdKey(phone, 'g');
   await expect(phone.keyboard.getByTestId('key-preview')).toBeVisible();
-  await saveScreenshot(phone, 'keys-preview');
+  await captureSingleVariant(phone.messagingApp, 'keys-preview');
 });
 
 test('tablet', async ({ phone }) => {
   await phone.focusField();
-  await phone.messagingApp.evaluate(frame => frame.classList.add('fullscreen'));
+  await setFullscreen(phone.messagingApp, true);
   await expect
-    .poll(
-      async () =>
-        (await phone.keyboard.getByLabel('Q', { exact: true }).boundingBox())
-          ?.width,
-    )
+    .poll(async () => (await phone.getKey('Q').boundingBox())?.width)
     .toBeGreaterThan(90);
-  await saveScreenshot(phone, 'keys-tablet');
+  await captureSingleVariant(phone.messagingApp, 'keys-tablet');
 });
 
 test('letters and symbols', async ({ phone, company }) => {
@@ -64,7 +52,7 @@ test('field variants', async ({ phone, company }) => {
 test('German keys', async ({ phone, company }) => {
   await phone.signIn(company.member);
   await chooseKeyboardLanguage(phone, 'German');
-  await expect(phone.keyboard.getByLabel('Ü', { exact: true })).toBeVisible();
+  await expect(phone.getKey('Ü')).toBeVisible();
   await captureScreen(phone.messagingApp, 'keys-german');
 });
 
@@ -100,6 +88,14 @@ test('notices and undo', async ({ phone, company }) => {
   await captureScreen(phone.messagingApp, 'keys-notice');
 });
 
+test('expired session', async ({ phone, company, devApi }) => {
+  await phone.signIn(company.member);
+  await phone.focusField();
+  await devApi.revokeSessions(company.member);
+  await expect(phone.keyboard.getByText('Session expired')).toBeVisible();
+  await captureScreen(phone.messagingApp, 'keys-session-expired');
+});
+
 test('emoji', async ({ phone, company }) => {
   await phone.signIn(company.member);
   await phone.focusField();
@@ -111,9 +107,11 @@ test('emoji', async ({ phone, company }) => {
   await phone.typeText('hand');
   await captureScreen(phone.messagingApp, 'keys-emoji-search');
 
-  await phone.getKeyboardButton('waving hand').click({ delay: 800 });
+  await phone.getKeyboardButton('waving hand').hover();
+  await phone.page.mouse.down();
   await expect(
     phone.keyboard.getByLabel('Skin tones', { exact: true }),
   ).toBeVisible();
+  await phone.page.mouse.up();
   await captureScreen(phone.messagingApp, 'keys-emoji-skin-tones');
 });

@@ -1,3 +1,6 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { suspendRequests } from '../support/pageActions';
 import {
   chooseOption,
   getDrafts,
@@ -6,9 +9,7 @@ import {
   openPanel,
   pasteText,
   recordSpeech,
-} from '../keyboard/panelActions';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+} from '../support/panelActions';
 import type { Phone } from '../support/Phone';
 
 const MESSAGE =
@@ -61,7 +62,7 @@ test('reply drafts', async ({ phone }) => {
   await expect(getDrafts(phone)).toHaveCount(3);
   await capturePanel(phone, 'reply-drafts', 'Based on');
 
-  await phone.page.route('**/ai/reply', () => {});
+  await suspendRequests(phone, '**/ai/reply');
   await phone.getKeyboardButton('Generate again').click();
   await capturePanel(phone, 'reply-loading', 'Writing drafts');
 });
@@ -93,18 +94,36 @@ test('translate', async ({ phone }) => {
   await chooseOption(phone, 'Language', 'French');
   await capturePanel(phone, 'translate', 'Your parcel');
 
+  const resumeRequests = await suspendRequests(phone, '**/ai/translate');
   await phone.getKeyboardButton('Translate into French').click();
+  await capturePanel(phone, 'translate-loading', 'Translating');
+
+  resumeRequests();
   await capturePanel(phone, 'translate-result', 'Traduction');
+});
+
+test('translate failure', async ({ phone }) => {
+  await phone.page.route('**/ai/translate', route =>
+    route.fulfill({ status: 504 }),
+  );
+  await openPanel(phone, 'Translate');
+  await pasteText(phone, MESSAGE);
+  await phone.getKeyboardButton('Translate into English').click();
+  await capturePanel(phone, 'translate-failed', "Couldn't generate, try again");
 });
 
 test('voice', async ({ phone }) => {
   await openPanel(phone, 'Voice');
   await capturePanel(phone, 'voice', 'Hold to record');
 
-  await holdRecordButton(phone, '0:02');
+  await holdRecordButton(phone);
   await capturePanel(phone, 'voice-recording', 'Release to transcribe');
 
+  const resumeRequests = await suspendRequests(phone, '**/ai/transcribe');
   await phone.page.mouse.up();
+  await capturePanel(phone, 'voice-transcribing', 'Transcribing');
+
+  resumeRequests();
   await capturePanel(phone, 'voice-transcript', 'See you tomorrow');
 });
 

@@ -1,6 +1,7 @@
-import { getListRow, getPanelInput, openPanel } from '../keyboard/panelActions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { failCacheReads } from '../support/pageActions';
+import { getListRow, getPanelInput, openPanel } from '../support/panelActions';
 
 test('templates panel without templates', async ({ phone, company }) => {
   await phone.signIn(company.member);
@@ -8,6 +9,15 @@ test('templates panel without templates', async ({ phone, company }) => {
 
   await expect(phone.keyboard.getByText('No templates yet')).toBeVisible();
   await captureScreen(phone.messagingApp, 'panel-templates-empty');
+});
+
+test('templates panel with an unreadable cache', async ({ phone, company }) => {
+  await phone.signIn(company.member);
+  await failCacheReads(phone);
+  await openPanel(phone, 'Templates');
+
+  await expect(phone.getKeyboardButton('Try again')).toBeVisible();
+  await captureScreen(phone.messagingApp, 'panel-templates-error');
 });
 
 test('templates panel and fill-in step with long and Arabic text', async ({

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DevApi, TestUser } from '../../dev/devApi';
+import { getCenter } from './pageActions';
 
 type FieldLabel =
   | 'Chat message'
@@ -84,11 +85,14 @@ export class Phone {
     return this.keyboard.getByRole('button', { name, exact: true });
   }
 
+  getKey(name: string | RegExp) {
+    return this.keyboard.getByLabel(name, { exact: true });
+  }
+
   /** Touches the center of a key; the keys themselves take no pointer events. */
   async tapKey(name: string | RegExp) {
-    const key = this.keyboard.getByLabel(name, { exact: true });
-    const { x, y, width, height } = (await key.boundingBox())!;
-    await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+    const { x, y } = await getCenter(this.getKey(name));
+    await this.page.touchscreen.tap(x, y);
   }
 
   /** Taps one key per character on the current page of keys, in whichever case it shows. */

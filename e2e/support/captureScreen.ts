@@ -1,7 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Locator, type Page } from '@playwright/test';
+import { setFullscreen } from './pageActions';
+import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
+/** Covers the layout events and the sheet animation that follow a resize. */
+const RESIZE_DURATION_MS = 400;
 const PORTRAIT = { width: 372, height: 760 };
 
 const VARIANTS = [
@@ -13,6 +17,10 @@ const VARIANTS = [
   { name: 'large-text', appearance: 'light', size: PORTRAIT, fontScale: 2 },
 ];
 
+function isSavingScreenshots() {
+  return test.info().project.name === 'screenshots';
+}
+
 async function setAppearance(page: Page, appearance: string) {
   await page
     .locator('.sidebar select')
@@ -20,50 +28,26 @@ async function setAppearance(page: Page, appearance: string) {
     .selectOption(appearance, { force: true });
 }
 
-/**
- * react-native-web has no font scale, so this multiplies the rendered sizes.
- * The keyboard is left out, because it caps its own scale.
- */
-function scaleText(frame: Locator, fontScale: number) {
-  return frame.evaluateHandle((root, scale) => {
-    const elements = [
-      ...root.querySelectorAll<HTMLElement>('[dir], span, input, textarea'),
-    ].filter(element => !element.closest('.messaging-app'));
-    const rules = elements.map((element, index) => {
-      element.dataset.textIndex = String(index);
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return `[data-text-index="${index}"] {
-        font-size: calc(${fontSize} * ${scale}) !important;
-        line-height: calc(${lineHeight} * ${scale}) !important;
-      }`;
-    });
-    const style = document.createElement('style');
-    style.textContent = rules.join('\n');
-    return document.head.appendChild(style);
-  }, fontScale);
-}
-
 async function saveScreenshots(frame: Locator, name: string) {
   const page = frame.page();
   const originalSize = page.viewportSize()!;
-  await frame.evaluate(element => element.classList.add('fullscreen'));
+  await setFullscreen(frame, true);
   for (const variant of VARIANTS) {
     await setAppearance(page, variant.appearance);
     await page.setViewportSize(variant.size);
     const style = variant.fontScale
       ? await scaleText(frame, variant.fontScale)
       : null;
-    // Layout events and sheet animations follow a resize.
-    await page.waitForTimeout(400);
+    await page.waitForTimeout(RESIZE_DURATION_MS);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.${variant.name}.png`,
       caret: 'initial',
     });
     await style?.evaluate(element => element.remove());
   }
-  await frame.evaluate(element => element.classList.remove('fullscreen'));
+  await setFullscreen(frame, false);
   await page.setViewportSize(originalSize);
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(RESIZE_DURATION_MS);
 }
 
 async function expectNoAccessibilityViolations(frame: Locator, name: string) {
@@ -89,10 +73,17 @@ async function expectNoAccessibilityViolations(frame: Locator, name: string) {
  * saves it in every variant.
  */
 export async function captureScreen(frame: Locator, name: string) {
-  if (test.info().project.name === 'screenshots') {
+  if (isSavingScreenshots()) {
     await saveScreenshots(frame, name);
   } else {
     await expectNoAccessibilityViolations(frame, name);
   }
   await setAppearance(frame.page(), 'system');
+}
+
+/** Saves one image, for a state that a resize would end, such as a held key. */
+export async function captureSingleVariant(frame: Locator, name: string) {
+  if (isSavingScreenshots()) {
+    await frame.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+  }
 }

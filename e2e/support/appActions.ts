@@ -1,5 +1,5 @@
-import { expect, type Locator } from '@playwright/test';
-import type { Phone } from '../support/Phone';
+import { expect } from '@playwright/test';
+import type { Phone } from './Phone';
 
 export function getButton({ app }: Phone, name: string | RegExp) {
   return app.getByRole('button', { name, exact: true });
@@ -34,24 +34,27 @@ export async function pressBack({ page }: Phone) {
   await page.keyboard.press('Escape');
 }
 
-export async function dragBy(element: Locator, deltaX: number, deltaY: number) {
-  await element.hover();
-  const { x, y, width, height } = (await element.boundingBox())!;
-  const { mouse } = element.page();
-  await mouse.down();
-  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
-    steps: 10,
-  });
-  await mouse.up();
+export async function chooseAppOption(
+  phone: Phone,
+  row: string,
+  option: string | RegExp,
+) {
+  await getRow(phone, row).click();
+  await phone.app.getByRole('radio', { name: option }).click();
 }
 
-/** Holds the matching requests until the returned function is called. */
-export async function holdRequests({ page }: Phone, url: string | RegExp) {
-  let release!: () => void;
-  const released = new Promise<void>(resolve => (release = resolve));
-  await page.route(url, async route => {
-    await released;
-    await route.fallback();
-  });
-  return release;
+/** Opens the template `title` from Home, replaces its message and saves it. */
+export async function editMessage(phone: Phone, title: string, body: string) {
+  await getRow(phone, title).click();
+  await getTextbox(phone, 'Message').fill(body);
+  await getButton(phone, 'Save').click();
+}
+
+export async function submitCategoryName(
+  phone: Phone,
+  name: string,
+  submitLabel = 'Add',
+) {
+  await getTextbox(phone, 'Category name').fill(name);
+  await getButton(phone, submitLabel).click();
 }

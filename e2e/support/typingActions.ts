@@ -1,15 +1,11 @@
 import { expect } from '@playwright/test';
-import type { Phone } from '../support/Phone';
-
-export async function getKeyCenter(phone: Phone, name: string) {
-  const key = phone.keyboard.getByLabel(name, { exact: true });
-  const { x, y, width, height } = (await key.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
+import { chooseAppOption } from './appActions';
+import { getCenter } from './pageActions';
+import type { Phone } from './Phone';
 
 /** Presses the mouse button on a key, and leaves it down. */
 export async function holdKey(phone: Phone, name: string) {
-  const center = await getKeyCenter(phone, name);
+  const center = await getCenter(phone.getKey(name));
   await phone.page.mouse.move(center.x, center.y);
   await phone.page.mouse.down();
   return center;
@@ -18,8 +14,7 @@ export async function holdKey(phone: Phone, name: string) {
 export async function chooseKeyboardLanguage(phone: Phone, language: string) {
   await phone.focusField();
   await phone.getKeyboardButton('Settings').click();
-  await phone.app.getByRole('button', { name: 'Keyboard language' }).click();
-  await phone.app.getByRole('radio', { name: language }).click();
+  await chooseAppOption(phone, 'Keyboard language', language);
 }
 
 /** The dictionary loads in the background after sign-in. */
