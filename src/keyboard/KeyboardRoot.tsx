@@ -4,12 +4,16 @@ import {
   ToastContext,
   type ToastContent,
 } from '../components/toasts/ToastContext';
+import { MaxFontScaleContext } from '../components/ui/AppText';
 import type { PlatformServices } from '../platform/types';
 import type { AppStore } from '../store/createAppStore';
 import { KeyboardController } from './input/KeyboardController';
 import { KeyboardContext } from './KeyboardContext';
 import { KeyboardView } from './KeyboardView';
 import { useKeyboardSettings } from './useKeyboardSettings';
+
+/** The bars above the keys have fixed heights. `PanelHost` sets its own cap. */
+const MAX_BAR_FONT_SCALE = 1.2;
 
 interface Props {
   services: PlatformServices;
@@ -20,7 +24,9 @@ export function KeyboardRoot({ services, store }: Props): ReactNode {
   return (
     <RootProviders services={services} store={store}>
       <KeyboardProvider services={services}>
-        <KeyboardView />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <KeyboardView />
+        </MaxFontScaleContext>
       </KeyboardProvider>
     </RootProviders>
   );

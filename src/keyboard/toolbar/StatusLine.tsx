@@ -11,7 +11,6 @@ import { spacing } from '../../constants/layout';
 import type { Restriction } from '../input/restrictions';
 import { useKeyboard, useKeyboardState } from '../KeyboardContext';
 import { STATUS_LINE_HEIGHT } from '../keyboardMetrics';
-import { MAX_BAR_FONT_SCALE } from './ToolbarButton';
 
 const NOTICE_DURATION_MS = 4000;
 
@@ -71,7 +70,6 @@ export function StatusLine({ icon, message, isNotice }: Status): ReactNode {
         size={isNotice ? 'small' : 'caption'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.message}
       >
         {message}

@@ -8,9 +8,6 @@ import { radii, spacing } from '../../constants/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import type { ColorName } from '../../theme/themes';
 
-/** The toolbar has a fixed height and six actions, which larger text would push out. */
-export const MAX_BAR_FONT_SCALE = 1.2;
-
 interface Props {
   icon: LucideIcon;
   label: string;
@@ -60,7 +57,6 @@ export function ToolbarButton({
               size="small"
               weight="semibold"
               color="primary"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {label}
             </AppText>

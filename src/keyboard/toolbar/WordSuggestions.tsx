@@ -6,7 +6,6 @@ import { spacing } from '../../constants/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import type { Suggestions } from '../autocorrect/types';
 import { useKeyboard } from '../KeyboardContext';
-import { MAX_BAR_FONT_SCALE } from './ToolbarButton';
 
 export function WordSuggestions({
   words: { typedWord, candidates, correction },
@@ -37,7 +36,6 @@ export function WordSuggestions({
           <AppText
             numberOfLines={1}
             ellipsizeMode="middle"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             weight={isCorrection ? 'semibold' : 'regular'}
             color={isCorrection ? 'primary' : color}
             style={styles.word}
