@@ -70,8 +70,8 @@ export function GeneratorScreen({
   function scrollToDrafts({
     nativeEvent: { layout },
   }: LayoutChangeEvent): void {
-    // A resize for the system keyboard must not scroll the focused prompt away.
-    if (!Keyboard.isVisible()) {
+    // A focused prompt or a notice above the drafts must stay in view.
+    if (!Keyboard.isVisible() && ai.errorMessage === null && !ai.isOffline) {
       scrollRef.current?.scrollTo({ y: layout.y, animated: false });
     }
   }

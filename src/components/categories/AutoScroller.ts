@@ -5,7 +5,7 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 const EDGE_THRESHOLD = 48;
 const SCROLL_DISTANCE_PER_FRAME = 8;
 
-export interface DragPointer {
+interface DragPointer {
   absoluteY: number;
   translationY: number;
 }

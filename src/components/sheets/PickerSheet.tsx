@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RadioRow } from '../ui/RadioRow';
 import { Sheet } from './Sheet';
 
-export interface PickerOption<Value> extends Omit<
+interface PickerOption<Value> extends Omit<
   ComponentProps<typeof RadioRow>,
   'isSelected' | 'onPress'
 > {

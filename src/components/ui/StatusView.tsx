@@ -30,12 +30,7 @@ export function StatusView({
   const isWindowShort = useIsWindowShort();
   useAnnouncement(title);
   return (
-    <View
-      style={[
-        styles.container,
-        (isCompact || isWindowShort) && styles.compactContainer,
-      ]}
-    >
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       {!isWindowShort && (
         <IconDisc
           icon={icon}
