@@ -34,7 +34,7 @@ export function FavoriteButton({ template }: Props): ReactNode {
       <Icon
         icon={Star}
         size="lg"
-        color={isFavorite ? 'warning' : 'foregroundMuted'}
+        color={isFavorite ? 'favorite' : 'foregroundMuted'}
         isFilled={isFavorite}
       />
     </Touchable>
