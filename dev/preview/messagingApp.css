@@ -87,7 +87,6 @@
     sans-serif;
   resize: none;
   scroll-margin: 12px;
-  field-sizing: content;
 }
 
 .host-field::placeholder {

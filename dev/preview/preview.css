@@ -62,6 +62,11 @@ body {
   outline: none;
 }
 
+/* A multi-line TextInput grows with its text on Android. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .status-bar {
   padding: 10px 24px 6px;
   font:
