@@ -34,6 +34,7 @@ HOST = "127.0.0.1"
 DEFAULT_DATABASE_URL = "postgresql:///replydeck_dev"
 SECRET_KEY = SecretStr("development-only-key-that-protects-nothing")
 SERVICE_VARIABLE_PREFIXES = ("AI_", "MAIL_", "REDIS_")
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def create_database_if_missing(database_url: str) -> None:
@@ -102,10 +103,20 @@ def run_server(port: int, *, is_isolated: bool) -> None:
         server.serve_forever()
 
 
+def handle_stop_signal(*_: object) -> None:
+    """Exit through the context managers, so that a temporary database is dropped.
+
+    Ctrl-C arrives from both the terminal and the launcher, so later signals are ignored.
+    """
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    sys.exit()
+
+
 def main() -> None:
     arguments = parse_arguments()
-    # Exit through the context managers, so that a temporary database is dropped.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, handle_stop_signal)
     try:
         run_server(arguments.port, is_isolated=arguments.isolated)
     except psycopg.OperationalError as error:
